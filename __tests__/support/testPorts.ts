@@ -1,0 +1,3 @@
+import {getPorts} from '../../dev/environments';
+
+export const TEST_PORTS = getPorts('test');

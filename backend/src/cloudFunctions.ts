@@ -1,0 +1,7 @@
+import {createCallableFunctions} from './core/callableFunctions';
+import {endpoints} from './endpoints';
+
+/** Every deployed function by name. */
+export const cloudFunctions = {
+  ...createCallableFunctions(endpoints),
+};

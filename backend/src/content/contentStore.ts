@@ -1,0 +1,75 @@
+import type {ContentCollectionName, ContentRecords} from '@zuckerl/contracts';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
+import {getCollection} from '../core/getCollection';
+
+/** Fields that stay on the server. */
+interface StorageFields {
+  /** The collection's version at the document's last write; catalogs load what is newer than theirs. */
+  contentVersion: number;
+  /** Set by a push that was sent before `publishedAt`. */
+  hasEarlyAccess?: boolean;
+}
+
+export type StoredContent<Name extends ContentCollectionName> =
+  ContentRecords[Name] & StorageFields;
+
+export function getContentCollection<Name extends ContentCollectionName>(
+  firestore: Firestore,
+  collectionName: Name,
+): CollectionReference<StoredContent<Name>> {
+  return getCollection(firestore, collectionName);
+}
+
+export function getVersionDocument(
+  firestore: Firestore,
+  collectionName: ContentCollectionName,
+): DocumentReference<{version: number}> {
+  return getCollection<{version: number}>(firestore, 'contentVersions').doc(
+    collectionName,
+  );
+}
+
+export async function readContent<Name extends ContentCollectionName>(
+  firestore: Firestore,
+  collectionName: Name,
+  recordId: string,
+): Promise<StoredContent<Name> | undefined> {
+  return (
+    await getContentCollection(firestore, collectionName).doc(recordId).get()
+  ).data();
+}
+
+/**
+ * The only way to write content: it also advances the collection's version. It reads, so call it
+ * after the transaction's other reads and before its other writes.
+ */
+export async function writeContent<Name extends ContentCollectionName>(
+  firestore: Firestore,
+  transaction: Transaction,
+  collectionName: Name,
+  records: (ContentRecords[Name] & Partial<StorageFields>)[],
+): Promise<void> {
+  const versionDocument = getVersionDocument(firestore, collectionName);
+  const version =
+    ((await transaction.get(versionDocument)).data()?.version ?? 0) + 1;
+  transaction.set(versionDocument, {version});
+  for (const record of records) {
+    transaction.set(firestore.collection(collectionName).doc(record.id), {
+      ...record,
+      contentVersion: version,
+    });
+  }
+}
+
+export function omitStorageFields<Stored extends Partial<StorageFields>>({
+  contentVersion,
+  hasEarlyAccess,
+  ...record
+}: Stored): Omit<Stored, keyof StorageFields> {
+  return record;
+}

@@ -1,0 +1,88 @@
+import {
+  contentSchemas,
+  type CallableInput,
+  type ContentCollectionName,
+  type ContentInput,
+  type ContentRecord,
+  type ContentRecords,
+  type Partner,
+} from '@zuckerl/contracts';
+import type {Firestore} from 'firebase-admin/firestore';
+import {parseInput} from '../core/parseInput';
+import {createRefusal} from '../core/refusal';
+import type {ServerContext} from '../core/serverContext';
+import {getContentCollection, writeContent} from './contentStore';
+import {deriveFields} from './derivedFields';
+
+async function saveRecord<Name extends ContentCollectionName>(
+  firestore: Firestore,
+  collectionName: Name,
+  unvalidatedRecord: object,
+): Promise<ContentRecords[Name]> {
+  const input: ContentInput<Name> = parseInput(
+    contentSchemas[collectionName],
+    unvalidatedRecord,
+  );
+  const collection = getContentCollection(firestore, collectionName);
+  const document = input.id ? collection.doc(input.id) : collection.doc();
+
+  return firestore.runTransaction(async transaction => {
+    const storedRecord = (await transaction.get(document)).data();
+    if (storedRecord && storedRecord.revision !== input.revision) {
+      throw createRefusal(
+        'conflict',
+        `revision is ${String(input.revision)}, but the stored revision is ${storedRecord.revision}`,
+      );
+    }
+    const derivedFields = await deriveFields(collectionName, {
+      firestore,
+      transaction,
+      input,
+      storedRecord,
+    });
+    const record = {
+      ...input,
+      ...derivedFields,
+      id: document.id,
+      revision: (storedRecord?.revision ?? 0) + 1,
+    } as ContentRecord as ContentRecords[Name];
+    await writeContent(firestore, transaction, collectionName, [
+      {...record, hasEarlyAccess: storedRecord?.hasEarlyAccess},
+    ]);
+    return record;
+  });
+}
+
+async function copyPartnerNameToOffers(
+  firestore: Firestore,
+  partner: Partner,
+): Promise<void> {
+  await firestore.runTransaction(async transaction => {
+    const {docs} = await transaction.get(
+      getContentCollection(firestore, 'offers').where(
+        'partnerId',
+        '==',
+        partner.id,
+      ),
+    );
+    const renamedOffers = docs
+      .map(document => document.data())
+      .filter(offer => offer.partnerName !== partner.name)
+      .map(offer => ({...offer, partnerName: partner.name}));
+    if (renamedOffers.length > 0) {
+      await writeContent(firestore, transaction, 'offers', renamedOffers);
+    }
+  });
+}
+
+export async function saveContent(
+  {firestore}: Pick<ServerContext, 'firestore'>,
+  {collectionName, record}: CallableInput<'saveContent'>,
+): Promise<ContentRecord> {
+  if (collectionName !== 'partners') {
+    return saveRecord(firestore, collectionName, record);
+  }
+  const partner = await saveRecord(firestore, collectionName, record);
+  await copyPartnerNameToOffers(firestore, partner);
+  return partner;
+}

@@ -1,0 +1,34 @@
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+import {createMailSender, type MailSender} from '../mail/mailSender';
+import {
+  createConfiguration,
+  type Configuration,
+  type EnvironmentVariables,
+  type SecretName,
+} from './configuration';
+
+/** What a process provides to all of its functions. */
+export interface ServerEnvironment {
+  firestore: Firestore;
+  auth: Auth;
+  getCurrentTime: () => Date;
+  variables: EnvironmentVariables;
+}
+
+export interface ServerContext extends Omit<ServerEnvironment, 'variables'> {
+  configuration: Configuration;
+  mailSender: MailSender;
+}
+
+export function createServerContext(
+  {variables, ...services}: ServerEnvironment,
+  declaredSecrets: SecretName[] = [],
+): ServerContext {
+  const configuration = createConfiguration(variables, declaredSecrets);
+  return {
+    ...services,
+    configuration,
+    mailSender: createMailSender(configuration),
+  };
+}

@@ -1,0 +1,3 @@
+import type {Endpoints} from '../core/endpoint';
+
+export const redemptionEndpoints = {} satisfies Partial<Endpoints>;

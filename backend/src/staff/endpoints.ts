@@ -1,0 +1,3 @@
+import type {Endpoints} from '../core/endpoint';
+
+export const staffEndpoints = {} satisfies Partial<Endpoints>;

@@ -1,0 +1,3 @@
+import type {Endpoints} from '../core/endpoint';
+
+export const statisticsEndpoints = {} satisfies Partial<Endpoints>;

@@ -1,0 +1,67 @@
+// Usage: runWithEmulators.ts [--host <address>] [--entry <backend entry>] <environment name> <shell command>
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {parseArgs} from 'node:util';
+import {context as createBuildContext} from 'esbuild';
+import {createBundleOptions} from '../../backend/scripts/bundleOptions';
+import {
+  DEMO_PROJECT_ID,
+  getPorts,
+  LOOPBACK_HOST,
+  parseEnvironmentName,
+} from '../environments';
+import {writeEmulatorProject} from './emulatorProject';
+
+async function runWithEmulators(): Promise<void> {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    options: {
+      host: {type: 'string', default: LOOPBACK_HOST},
+      entry: {type: 'string'},
+    },
+  });
+  const environmentName = parseEnvironmentName(positionals[0]);
+  const {configPath, functionsDirectory} = await writeEmulatorProject(
+    environmentName,
+    values.host,
+  );
+
+  const bundler = await createBuildContext(
+    createBundleOptions(functionsDirectory, values.entry),
+  );
+  await bundler.rebuild();
+  if (environmentName === 'development') {
+    await bundler.watch();
+  }
+
+  const firebaseArguments = [
+    'emulators:exec',
+    `--config=${configPath}`,
+    `--project=${DEMO_PROJECT_ID}`,
+    '--only=auth,firestore,functions',
+    // Runs all functions in one process instead of one process for each.
+    `--inspect-functions=${getPorts(environmentName).inspector}`,
+    '--log-verbosity=QUIET',
+    positionals.slice(1).join(' '),
+  ];
+  const firebaseProcess = spawn('firebase', firebaseArguments, {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      // Stops Google's auth library from probing for a cloud metadata server.
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_DEV_ENVIRONMENT: environmentName,
+      EXPO_PUBLIC_DEV_HOST: values.host,
+    },
+  });
+  // Ctrl-C reaches the Firebase CLI through the process group; this process waits for its shutdown.
+  process.on('SIGINT', () => undefined);
+  const [exitCode] = (await once(firebaseProcess, 'exit')) as [number | null];
+  await bundler.dispose();
+  process.exitCode = exitCode ?? 1;
+}
+
+void runWithEmulators();
