@@ -1,0 +1,26 @@
+import type {ContestEntry} from '@zuckerl/contracts';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+} from 'firebase-admin/firestore';
+import {getCollection} from '../core/getCollection';
+
+export interface StoredEntry extends ContestEntry {
+  /** When the SMTP server accepted the winner's mail. */
+  notifiedAt?: string;
+}
+
+export function getEntryCollection(
+  firestore: Firestore,
+): CollectionReference<StoredEntry> {
+  return getCollection(firestore, 'contestEntries');
+}
+
+export function getEntryDocument(
+  firestore: Firestore,
+  contestId: string,
+  userId: string,
+): DocumentReference<StoredEntry> {
+  return getEntryCollection(firestore).doc(`${contestId}_${userId}`);
+}
