@@ -1,0 +1,40 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Keeps Chromium from contacting any server by itself. */
+const CHROMIUM_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`,
+    );
+  }
+  return executablePath;
+}
+
+export function createLaunchOptions(extraArguments: string[] = []): {
+  executablePath: string;
+  args: string[];
+} {
+  return {
+    executablePath: findChromium(),
+    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
+  };
+}
