@@ -2,6 +2,7 @@ import type {AccessLevel} from '@zuckerl/contracts';
 import type {Auth, DecodedIdToken, UserRecord} from 'firebase-admin/auth';
 import {findUser} from './findUser';
 import {createRefusal} from './refusal';
+import {getRoleClaims} from './userRecord';
 
 export type CallerToken = Pick<DecodedIdToken, 'uid' | 'auth_time'>;
 
@@ -51,10 +52,7 @@ export async function authorizeCaller(
     return {userId: token.uid};
   }
   const user = await loadActiveUser(auth, token);
-  const {role, partnerId} = (user.customClaims ?? {}) as {
-    role?: string;
-    partnerId?: string;
-  };
+  const {role, partnerId} = getRoleClaims(user);
   if (access !== 'account' && role !== access) {
     throw createRefusal('forbidden', `the call requires the role ${access}`);
   }

@@ -26,6 +26,8 @@ export interface Configuration {
   getSetting: (name: SettingName) => string | undefined;
   /** Throws `not-configured` when the value is missing. */
   requireSetting: (name: SettingName) => string;
+  /** Like `requireSetting`, without trailing slashes, so that a path can be appended. */
+  requireBaseUrl: (name: SettingName & `${string}_URL`) => string;
   requireSecret: (name: SecretName) => string;
 }
 
@@ -44,6 +46,7 @@ export function createConfiguration(
   return {
     getSetting: name => variables[name] || undefined,
     requireSetting: requireVariable,
+    requireBaseUrl: name => requireVariable(name).replace(/\/+$/, ''),
     requireSecret(name) {
       // The emulator exposes every secret to every function; production does not.
       if (!declaredSecrets.includes(name)) {

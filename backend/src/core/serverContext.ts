@@ -8,10 +8,13 @@ import {
   type SecretName,
 } from './configuration';
 
-/** What a process provides to all of its functions. */
-export interface ServerEnvironment {
+export interface FirebaseServices {
   firestore: Firestore;
   auth: Auth;
+}
+
+/** What a process provides to all of its functions. */
+export interface ServerEnvironment extends FirebaseServices {
   getCurrentTime: () => Date;
   variables: EnvironmentVariables;
 }

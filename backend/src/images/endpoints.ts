@@ -1,3 +1,6 @@
 import type {Endpoints} from '../core/endpoint';
+import {uploadImage} from './uploadImage';
 
-export const imageEndpoints = {} satisfies Partial<Endpoints>;
+export const imageEndpoints = {
+  uploadImage: {handleRequest: uploadImage},
+} satisfies Partial<Endpoints>;
