@@ -1,3 +1,6 @@
 import type {Endpoints} from '../core/endpoint';
+import {listCities} from './listCities';
 
-export const cityEndpoints = {} satisfies Partial<Endpoints>;
+export const cityEndpoints = {
+  listCities: {handleRequest: listCities},
+} satisfies Partial<Endpoints>;

@@ -13,6 +13,7 @@ import {createRefusal} from '../core/refusal';
 import type {ServerContext} from '../core/serverContext';
 import {getContentCollection, writeContent} from './contentStore';
 import {deriveFields} from './derivedFields';
+import {assertDocumentSize} from './writeLimits';
 
 async function saveRecord<Name extends ContentCollectionName>(
   firestore: Firestore,
@@ -46,6 +47,7 @@ async function saveRecord<Name extends ContentCollectionName>(
       id: document.id,
       revision: (storedRecord?.revision ?? 0) + 1,
     } as ContentRecord as ContentRecords[Name];
+    assertDocumentSize(record);
     await writeContent(firestore, transaction, collectionName, [
       {...record, hasEarlyAccess: storedRecord?.hasEarlyAccess},
     ]);

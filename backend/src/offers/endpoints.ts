@@ -1,3 +1,8 @@
 import type {Endpoints} from '../core/endpoint';
+import {getOffer} from './getOffer';
+import {listOffers} from './listOffers';
 
-export const offerEndpoints = {} satisfies Partial<Endpoints>;
+export const offerEndpoints = {
+  listOffers: {handleRequest: listOffers, memory: '512MiB'},
+  getOffer: {handleRequest: getOffer},
+} satisfies Partial<Endpoints>;
