@@ -55,6 +55,7 @@ export const careerTipSchema = contentMetadataSchema.shape({
 });
 
 export interface CareerResponses {
+  /** Newest first, without the expired ones. */
   listJobs: CountedPage<Job>;
   getJob: Job;
   listCareerTips: Page<CareerTip>;

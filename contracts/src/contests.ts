@@ -46,6 +46,7 @@ export interface ContestEntry {
   answer?: string;
   consent: boolean;
   birthYear?: number;
+  /** The entrant sees false until the draw. */
   isExcluded: boolean;
   isWinner: boolean;
   createdAt: string;
@@ -101,7 +102,7 @@ export const contestSchema = contentMetadataSchema.shape({
 });
 
 export interface ContestResponses {
-  /** Open contests by deadline, then upcoming ones, then ended ones. */
+  /** Early-access contests, then open ones by deadline, upcoming ones and ended ones. */
   listContests: Page<PublicContest>;
   getContest: PublicContest;
   enterContest: ContestEntry;

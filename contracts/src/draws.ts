@@ -43,11 +43,13 @@ export interface Draw extends Omit<Redraw, 'reason'> {
 
 export interface DrawResponses {
   listEntrants: CountedPage<Entrant> & {excludedCount: number};
+  /** Refused with `already-drawn` when it would exclude a winner. */
   setEntriesExcluded: EmptyResponse;
   /** Refusals: `not-closed`, `already-drawn`, `no-entries`. */
   drawWinners: Draw;
+  /** Refusals: `conflict` (`userId` is not a winner), `no-entries`. */
   redrawWinner: Draw;
-  /** Mails the winners whose `notifiedAt` is missing. */
+  /** Mails the winners whose `notifiedAt` is missing. Refusals: `delivery-failed`, `not-configured`. */
   notifyWinners: Draw;
   getDraw: Draw | null;
 }

@@ -10,3 +10,17 @@ export function getVoteCounterCollection(
 ): CollectionReference<VoteCounter> {
   return getCollection(firestore, `polls/${pollId}/voteCounters`);
 }
+
+export async function readVoteCounts(
+  firestore: Firestore,
+  pollId: string,
+): Promise<Map<string, number>> {
+  const {docs} = await getVoteCounterCollection(firestore, pollId).get();
+  const voteCounts = new Map<string, number>();
+  for (const shard of docs) {
+    for (const [optionId, count] of Object.entries(shard.data())) {
+      voteCounts.set(optionId, (voteCounts.get(optionId) ?? 0) + count);
+    }
+  }
+  return voteCounts;
+}

@@ -1,3 +1,6 @@
 import type {Endpoints} from '../core/endpoint';
+import {getStatistics} from './getStatistics';
 
-export const statisticsEndpoints = {} satisfies Partial<Endpoints>;
+export const statisticsEndpoints = {
+  getStatistics: {handleRequest: getStatistics, memory: '512MiB'},
+} satisfies Partial<Endpoints>;

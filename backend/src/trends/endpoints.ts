@@ -1,3 +1,6 @@
 import type {Endpoints} from '../core/endpoint';
+import {listTrendItems} from './listTrendItems';
 
-export const trendEndpoints = {} satisfies Partial<Endpoints>;
+export const trendEndpoints = {
+  listTrendItems: {handleRequest: listTrendItems},
+} satisfies Partial<Endpoints>;

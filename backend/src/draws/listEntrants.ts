@@ -1,0 +1,24 @@
+import type {CallableInput, CallableResponse} from '@zuckerl/contracts';
+import {countDocuments, readCountedPage} from '../core/paging';
+import type {ServerContext} from '../core/serverContext';
+import {attachContactDetails, queryEntries} from './entrants';
+
+export async function listEntrants(
+  {firestore, auth}: ServerContext,
+  {contestId, cursor}: CallableInput<'listEntrants'>,
+): Promise<CallableResponse<'listEntrants'>> {
+  const entries = queryEntries(firestore, contestId);
+  const [page, excludedCount] = await Promise.all([
+    readCountedPage(entries, {
+      sortField: 'createdAt',
+      direction: 'asc',
+      cursor,
+    }),
+    countDocuments(entries.where('isExcluded', '==', true)),
+  ]);
+  return {
+    ...page,
+    items: await attachContactDetails(auth, page.items),
+    excludedCount,
+  };
+}

@@ -1,0 +1,21 @@
+import type {CallableInput, Page, TrendItem} from '@zuckerl/contracts';
+import {omitStorageFields} from '../content/contentStore';
+import {queryPublished} from '../content/visibility';
+import {readPage} from '../core/paging';
+import type {ServerContext} from '../core/serverContext';
+
+export async function listTrendItems(
+  context: ServerContext,
+  {topics = [], cursor}: CallableInput<'listTrendItems'>,
+): Promise<Page<TrendItem>> {
+  let query = queryPublished(context, 'trendItems');
+  if (topics.length > 0) {
+    query = query.where('topic', 'in', [...new Set(topics)]);
+  }
+  const page = await readPage(query, {
+    sortField: 'publishedAt',
+    direction: 'desc',
+    cursor,
+  });
+  return {...page, items: page.items.map(omitStorageFields)};
+}
