@@ -1,0 +1,92 @@
+import {lazy, Suspense, type PropsWithChildren, type ReactElement} from 'react';
+import {
+  Admin,
+  CustomRoutes,
+  localStorageStore,
+  type AdminProps,
+  type Store,
+} from 'react-admin';
+import {Outlet, Route} from 'react-router-dom';
+import {AccountDeletionPage} from './features/accountDeletion';
+import {
+  RoleGate,
+  SIGN_OUT_PATH,
+  SignInPage,
+  SignOutRedirect,
+} from './features/auth';
+import {DashboardPage} from './features/dashboard';
+import {ContestEntriesPage} from './features/draws';
+import {ImportPage} from './features/imports';
+import {PushRoutes} from './features/pushes';
+import {ScannerPage} from './features/scanner';
+import {SetPasswordPage, StaffPage} from './features/staff';
+import {i18nProvider} from './i18n/i18nProvider';
+import {CrashPage} from './layout/CrashPage';
+import {NotFoundPage} from './layout/NotFoundPage';
+import {PageSpinner} from './shared/components/PageSpinner';
+import {darkTheme, lightTheme} from './theme/themes';
+
+const EditorLayout = lazy(() => import('./layout/EditorLayout'));
+
+/** react-admin resets its store on sign-out, which would discard the language and the theme. */
+const preferenceStore: Store = {...localStorageStore(), reset: () => undefined};
+
+type BackofficeProps = Pick<
+  AdminProps,
+  'authProvider' | 'dataProvider' | 'queryClient'
+>;
+
+export function Backoffice(providers: BackofficeProps): ReactElement {
+  return (
+    <Admin
+      {...providers}
+      disableTelemetry
+      i18nProvider={i18nProvider}
+      store={preferenceStore}
+      theme={lightTheme}
+      darkTheme={darkTheme}
+      layout={GatedEditorLayout}
+      loginPage={SignInPage}
+      loading={PageSpinner}
+      catchAll={NotFoundPage}
+      error={CrashPage}
+      dashboard={DashboardPage}>
+      <CustomRoutes>
+        <Route path="/contests/:id/entries" element={<ContestEntriesPage />} />
+        <Route path="/pushes/*" element={<PushRoutes />} />
+        <Route path="/import" element={<ImportPage />} />
+        <Route path="/staff" element={<StaffPage />} />
+      </CustomRoutes>
+      <CustomRoutes noLayout>
+        <Route
+          element={
+            <Suspense fallback={<PageSpinner />}>
+              <Outlet />
+            </Suspense>
+          }>
+          <Route
+            path="/scanner"
+            element={
+              <RoleGate requiredRole="partner">
+                <ScannerPage />
+              </RoleGate>
+            }
+          />
+          <Route path="/set-password" element={<SetPasswordPage />} />
+          <Route path="/delete-account" element={<AccountDeletionPage />} />
+          <Route path={SIGN_OUT_PATH} element={<SignOutRedirect />} />
+        </Route>
+      </CustomRoutes>
+    </Admin>
+  );
+}
+
+function GatedEditorLayout({children}: PropsWithChildren): ReactElement {
+  return (
+    <RoleGate requiredRole="editor">
+      <Suspense fallback={<PageSpinner />}>
+        <EditorLayout>{children}</EditorLayout>
+      </Suspense>
+    </RoleGate>
+  );
+}

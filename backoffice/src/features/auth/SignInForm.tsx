@@ -1,0 +1,100 @@
+import {Alert, Button, Stack} from '@mui/material';
+import {useMutation} from '@tanstack/react-query';
+import {emailField, getErrorReason} from '@zuckerl/contracts';
+import type {ReactElement} from 'react';
+import {useLogin} from 'react-admin';
+import {FormProvider, useForm} from 'react-hook-form';
+import {useSearchParams} from 'react-router-dom';
+import {object, string} from 'yup';
+import {PublicPage} from '../../shared/components/PublicPage';
+import {FormTextField} from '../../shared/forms/FormTextField';
+import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
+import {describeError} from '../../shared/i18n/describeErrors';
+import {useMessages} from '../../shared/i18n/useMessages';
+import type {Credentials} from './authProvider';
+import {SIGN_OUT_REASONS} from './staffSession';
+
+const credentialsSchema = object({
+  email: emailField.required(),
+  password: string().required(),
+});
+
+interface SignInFormProps {
+  initialEmail: string;
+  onForgotPassword: (email: string) => void;
+}
+
+export function SignInForm({
+  initialEmail,
+  onForgotPassword,
+}: SignInFormProps): ReactElement {
+  const translate = useMessages();
+  const login = useLogin();
+  const [searchParams] = useSearchParams();
+  const signOutReason = SIGN_OUT_REASONS.find(
+    reason => reason === searchParams.get('reason'),
+  );
+  const form = useForm({
+    defaultValues: {email: initialEmail, password: ''},
+    resolver: useSchemaResolver<Credentials>(credentialsSchema),
+  });
+  const {
+    mutate: signIn,
+    error,
+    isIdle,
+    isPending,
+  } = useMutation({
+    mutationFn: (credentials: Credentials) => login(credentials),
+  });
+
+  return (
+    <PublicPage
+      title={translate('auth.title')}
+      description={translate('auth.description')}>
+      {signOutReason && isIdle && (
+        <Alert severity="info">
+          {translate(`auth.reasons.${signOutReason}`)}
+        </Alert>
+      )}
+      {error && (
+        <Alert severity="error">
+          {getErrorReason(error) === 'forbidden'
+            ? translate('auth.reasons.no-role')
+            : describeError(translate, error)}
+        </Alert>
+      )}
+      <FormProvider {...form}>
+        <Stack
+          component="form"
+          noValidate
+          onSubmit={form.handleSubmit(credentials => signIn(credentials))}
+          sx={{gap: 2}}>
+          <FormTextField
+            name="email"
+            type="email"
+            autoComplete="username"
+            autoFocus
+            label={translate('common.email')}
+          />
+          <FormTextField
+            name="password"
+            type="password"
+            autoComplete="current-password"
+            label={translate('common.password')}
+          />
+          <Button
+            type="submit"
+            variant="contained"
+            size="large"
+            loading={isPending}
+            sx={{mt: 1}}>
+            {translate('auth.signIn')}
+          </Button>
+          <Button onClick={() => onForgotPassword(form.getValues('email'))}>
+            {translate('auth.forgotPassword')}
+          </Button>
+        </Stack>
+      </FormProvider>
+    </PublicPage>
+  );
+}

@@ -1,0 +1,5 @@
+import {lazy} from 'react';
+
+export {importMessages} from './messages';
+
+export const ImportPage = lazy(() => import('./ImportPage'));

@@ -1,0 +1,9 @@
+import type {ReactElement} from 'react';
+import {PublicPage} from '../../shared/components/PublicPage';
+import {useMessages} from '../../shared/i18n/useMessages';
+
+export default function ScannerPage(): ReactElement {
+  const translate = useMessages();
+
+  return <PublicPage title={translate('scanner.title')} />;
+}

@@ -1,0 +1,5 @@
+import {lazy} from 'react';
+
+export {scannerMessages} from './messages';
+
+export const ScannerPage = lazy(() => import('./ScannerPage'));

@@ -1,0 +1,28 @@
+import {TextField, type TextFieldProps} from '@mui/material';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+
+export type FormTextFieldProps = TextFieldProps & {name: string};
+
+/** A text field bound to `name` in the surrounding react-hook-form, with its error below it. */
+export function FormTextField({
+  name,
+  helperText,
+  ...textFieldProps
+}: FormTextFieldProps): ReactElement {
+  const {
+    field: {ref, value, ...field},
+    fieldState: {error},
+  } = useController({name});
+
+  return (
+    <TextField
+      {...field}
+      inputRef={ref}
+      value={value ?? ''}
+      error={Boolean(error)}
+      helperText={error?.message ?? helperText}
+      {...textFieldProps}
+    />
+  );
+}
