@@ -1,3 +1,8 @@
 import type {Endpoints} from '../core/endpoint';
+import {deleteAccount} from './deleteAccount';
+import {exportAccountData} from './exportAccountData';
 
-export const accountEndpoints = {} satisfies Partial<Endpoints>;
+export const accountEndpoints = {
+  deleteAccount: {handleRequest: deleteAccount},
+  exportAccountData: {handleRequest: exportAccountData},
+} satisfies Partial<Endpoints>;

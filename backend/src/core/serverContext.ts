@@ -1,6 +1,7 @@
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore} from 'firebase-admin/firestore';
 import {createMailSender, type MailSender} from '../mail/mailSender';
+import {createPushSender, type PushSender} from '../push/pushSender';
 import {
   createConfiguration,
   type Configuration,
@@ -22,6 +23,7 @@ export interface ServerEnvironment extends FirebaseServices {
 export interface ServerContext extends Omit<ServerEnvironment, 'variables'> {
   configuration: Configuration;
   mailSender: MailSender;
+  pushSender: PushSender;
 }
 
 export function createServerContext(
@@ -33,5 +35,6 @@ export function createServerContext(
     ...services,
     configuration,
     mailSender: createMailSender(configuration),
+    pushSender: createPushSender(configuration),
   };
 }

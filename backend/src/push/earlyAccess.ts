@@ -9,7 +9,8 @@ import {createNotFoundRefusal} from '../content/visibility';
 import type {ServerContext} from '../core/serverContext';
 import {readProfile} from '../profiles/profileStore';
 
-type PushableRecord = StoredContent<'offers'> | StoredContent<'contests'>;
+export type PushableRecord =
+  StoredContent<'offers'> | StoredContent<'contests'>;
 
 /** Whether the record was pushed and its `publishedAt` is still ahead. */
 export function isInEarlyAccess(

@@ -11,28 +11,25 @@ import {readContent} from '../content/contentStore';
 import type {CallContext} from '../core/endpoint';
 import {readPage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
-import {getRoleClaims} from '../core/userRecord';
+import {getLastSignInAt, getRoleClaims} from '../core/userRecord';
 import {getStaffCollection} from './staffStore';
 
 export async function describeStaffMember(
   firestore: Firestore,
-  {uid, email = '', emailVerified, metadata}: UserRecord,
+  user: UserRecord,
   {role, partnerId}: {role: StaffRole; partnerId?: string},
 ): Promise<StaffMember> {
   const partner = partnerId
     ? await readContent(firestore, 'partners', partnerId)
     : undefined;
   return {
-    userId: uid,
-    email,
+    userId: user.uid,
+    email: user.email ?? '',
     role,
     partnerId,
     partnerName: partner?.name,
     // Setting a password through the invitation's link verifies the address.
-    lastSignInAt:
-      emailVerified && metadata.lastSignInTime
-        ? new Date(metadata.lastSignInTime).toISOString()
-        : undefined,
+    lastSignInAt: user.emailVerified ? getLastSignInAt(user) : undefined,
   };
 }
 
