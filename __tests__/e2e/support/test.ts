@@ -3,11 +3,12 @@ import {archiveCreatedContent} from '../../support/emulatorBackend';
 
 export {expect} from '@playwright/test';
 
-/** Archives the content that a test created once the test has ended. */
-export const test = baseTest.extend<{contentCleanup: undefined}>({
-  contentCleanup: [
-    async ({}, runTest) => {
+/** After each test, closes the extra contexts that it opened and archives the content that it created. */
+export const test = baseTest.extend<{cleanup: undefined}>({
+  cleanup: [
+    async ({browser}, runTest) => {
       await runTest(undefined);
+      await Promise.all(browser.contexts().map(context => context.close()));
       await archiveCreatedContent();
     },
     {auto: true},
