@@ -15,6 +15,7 @@ import {
 import type {CallContext} from '../core/endpoint';
 import {hasErrorCode} from '../core/hasErrorCode';
 import {createRefusal} from '../core/refusal';
+import {isOfferValidOn} from '../offers/offerValidity';
 import {readAccessible} from '../push/earlyAccess';
 import {incrementDailyCounter} from '../statistics/dailyCounters';
 import {
@@ -48,7 +49,7 @@ async function readRedeemableOffer(
     );
   }
   const currentDate = getViennaDate(context.getCurrentTime());
-  if (currentDate < offer.validFrom || currentDate > offer.validTo) {
+  if (!isOfferValidOn(offer, currentDate)) {
     throw createRefusal(
       'closed',
       `offer ${offerId} is not valid on ${currentDate}`,
