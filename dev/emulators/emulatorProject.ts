@@ -47,11 +47,8 @@ export async function writeEmulatorProject(
   host: string,
 ): Promise<{configPath: string; functionsDirectory: string}> {
   const ports = getPorts(environmentName);
-  const projectDirectory = path.resolve(
-    __dirname,
-    '../.runtime',
-    environmentName,
-  );
+  // The Functions emulator does not watch a path with a segment that starts with a dot.
+  const projectDirectory = path.join(__dirname, 'dist', environmentName);
   const functionsDirectory = path.join(projectDirectory, 'functions');
   const configPath = path.join(projectDirectory, 'firebase.json');
 
