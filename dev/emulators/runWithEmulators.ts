@@ -1,4 +1,4 @@
-// Usage: runWithEmulators.ts [--host <address>] [--entry <backend entry>] <environment name> <shell command>
+// Usage: runWithEmulators.ts [--phone] [--entry <backend entry>] <environment name> <shell command>
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {parseArgs} from 'node:util';
@@ -11,19 +11,23 @@ import {
   parseEnvironmentName,
 } from '../environments';
 import {writeEmulatorProject} from './emulatorProject';
+import {parsePhoneHost} from './phoneHost';
 
 async function runWithEmulators(): Promise<void> {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
     options: {
-      host: {type: 'string', default: LOOPBACK_HOST},
+      phone: {type: 'boolean', default: false},
       entry: {type: 'string'},
     },
   });
   const environmentName = parseEnvironmentName(positionals[0]);
+  const host = values.phone
+    ? parsePhoneHost(process.env.DEV_HOST)
+    : LOOPBACK_HOST;
   const {configPath, functionsDirectory} = await writeEmulatorProject(
     environmentName,
-    values.host,
+    host,
   );
 
   const bundler = await createBuildContext(
@@ -54,7 +58,7 @@ async function runWithEmulators(): Promise<void> {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_DEV_ENVIRONMENT: environmentName,
-      EXPO_PUBLIC_DEV_HOST: values.host,
+      EXPO_PUBLIC_DEV_HOST: host,
     },
   });
   // Ctrl-C reaches the Firebase CLI through the process group; this process waits for its shutdown.
@@ -64,4 +68,12 @@ async function runWithEmulators(): Promise<void> {
   process.exitCode = exitCode ?? 1;
 }
 
-void runWithEmulators();
+runWithEmulators().catch(({syscall, message}: NodeJS.ErrnoException) => {
+  console.error(
+    syscall === 'spawn firebase'
+      ? `the Firebase CLI must be installed and on PATH (${message})`
+      : message,
+  );
+  // The bundler's watcher would keep the process running.
+  process.exit(1);
+});
