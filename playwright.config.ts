@@ -4,10 +4,9 @@ import {createLaunchOptions} from './__tests__/e2e/support/chromium';
 import {TEST_PORTS} from './__tests__/support/testPorts';
 import {LOOPBACK_HOST} from './dev/environments';
 
-const BACKOFFICE_DIRECTORY = path.join(
-  __dirname,
-  'dev/.runtime/test/backoffice',
-);
+const BUILD_DIRECTORY = path.join(__dirname, 'dev/.runtime/test');
+const BACKOFFICE_DIRECTORY = path.join(BUILD_DIRECTORY, 'backoffice');
+const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
 const serverOptions = {
   reuseExistingServer: true,
@@ -53,6 +52,12 @@ export default defineConfig({
       name: 'back office',
       port: TEST_PORTS.backoffice,
       command: `npx vite build dev/backoffice --outDir "${BACKOFFICE_DIRECTORY}" --emptyOutDir && ${createServeCommand(BACKOFFICE_DIRECTORY, TEST_PORTS.backoffice)}`,
+    },
+    {
+      ...serverOptions,
+      name: 'app preview',
+      port: TEST_PORTS.preview,
+      command: `npx expo export dev/preview --platform web --output-dir "${PREVIEW_DIRECTORY}" && ${createServeCommand(PREVIEW_DIRECTORY, TEST_PORTS.preview)}`,
     },
   ],
 });
