@@ -13,6 +13,7 @@ import {
 import {createNotFoundRefusal} from '../content/visibility';
 import {createRefusal} from '../core/refusal';
 import type {ServerContext} from '../core/serverContext';
+import {isOfferValidOn} from '../offers/offerValidity';
 import type {Audience} from './audience';
 import type {PushableRecord} from './earlyAccess';
 
@@ -22,11 +23,9 @@ interface ResolvedPushTarget {
 }
 
 function isCurrentlyValid(record: PushableRecord, currentTime: Date): boolean {
-  if ('validFrom' in record) {
-    const currentDate = getViennaDate(currentTime);
-    return record.validFrom <= currentDate && currentDate <= record.validTo;
-  }
-  return getContestStatus(record, currentTime) === 'open';
+  return 'validFrom' in record
+    ? isOfferValidOn(record, getViennaDate(currentTime))
+    : getContestStatus(record, currentTime) === 'open';
 }
 
 /** Throws `closed` for a record that the recipients could not use. */

@@ -17,10 +17,7 @@ export function parseRecipient({
   if (email) {
     return {channel: 'email', address: email};
   }
-  const phoneNumber = parsePhoneNumberFromString(phone, {
-    defaultCountry: 'AT',
-    extract: false,
-  });
+  const phoneNumber = parsePhoneNumberFromString(phone, 'AT');
   if (phoneNumber?.country !== 'AT' || phoneNumber.getType() !== 'MOBILE') {
     throw createRefusal(
       'invalid-request',
