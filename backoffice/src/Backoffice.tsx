@@ -1,8 +1,11 @@
+import {CONTENT_COLLECTION_NAMES} from '@zuckerl/contracts';
 import {lazy, Suspense, type PropsWithChildren, type ReactElement} from 'react';
 import {
   Admin,
   CustomRoutes,
   localStorageStore,
+  Notification,
+  Resource,
   type AdminProps,
   type Store,
 } from 'react-admin';
@@ -14,6 +17,7 @@ import {
   SignInPage,
   SignOutRedirect,
 } from './features/auth';
+import {ContentFormPage, ContentListPage} from './features/content';
 import {DashboardPage} from './features/dashboard';
 import {ContestEntriesPage} from './features/draws';
 import {ImportPage} from './features/imports';
@@ -50,7 +54,17 @@ export function Backoffice(providers: BackofficeProps): ReactElement {
       loading={PageSpinner}
       catchAll={NotFoundPage}
       error={CrashPage}
+      notification={TopNotification}
       dashboard={DashboardPage}>
+      {CONTENT_COLLECTION_NAMES.map(name => (
+        <Resource
+          key={name}
+          name={name}
+          list={<ContentListPage collectionName={name} />}
+          create={<ContentFormPage collectionName={name} />}
+          edit={<ContentFormPage collectionName={name} />}
+        />
+      ))}
       <CustomRoutes>
         <Route path="/contests/:id/entries" element={<ContestEntriesPage />} />
         <Route path="/pushes/*" element={<PushRoutes />} />
@@ -88,5 +102,12 @@ function GatedEditorLayout({children}: PropsWithChildren): ReactElement {
         <EditorLayout>{children}</EditorLayout>
       </Suspense>
     </RoleGate>
+  );
+}
+
+/** At the default position, the bottom, a notification would cover a form's save buttons. */
+function TopNotification(): ReactElement {
+  return (
+    <Notification anchorOrigin={{vertical: 'top', horizontal: 'center'}} />
   );
 }

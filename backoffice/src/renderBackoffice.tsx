@@ -3,6 +3,7 @@ import {StrictMode} from 'react';
 import {createRoot} from 'react-dom/client';
 import {Backoffice} from './Backoffice';
 import {createAuthProvider, recheckRoleOnRefusal} from './features/auth';
+import {createDataProvider} from './features/content';
 import {
   createCallableClient,
   type FirebaseServices,
@@ -31,6 +32,7 @@ export function renderBackoffice({auth, functions}: FirebaseServices): void {
       <ServicesContext value={{api, auth}}>
         <Backoffice
           authProvider={createAuthProvider(auth, api)}
+          dataProvider={createDataProvider(api)}
           queryClient={queryClient}
         />
       </ServicesContext>

@@ -38,3 +38,16 @@ export function addCalendarDays(
     'yyyy-MM-dd',
   );
 }
+
+/** The wall-clock time in Vienna at `instant`, as YYYY-MM-DDTHH:mm. */
+export function getViennaDateTime(instant: Date): string {
+  return lightFormat(
+    new TZDate(instant, VIENNA_TIME_ZONE),
+    "yyyy-MM-dd'T'HH:mm",
+  );
+}
+
+/** The instant at which clocks in Vienna show `dateTime`, given as YYYY-MM-DDTHH:mm. */
+export function parseViennaDateTime(dateTime: string): Date {
+  return new Date(parseViennaTime(dateTime).getTime());
+}

@@ -8,6 +8,7 @@ import {
 } from 'react-admin';
 import {accountDeletionMessages} from '../features/accountDeletion';
 import {authMessages} from '../features/auth';
+import {contentCatalogs} from '../features/content';
 import {dashboardMessages} from '../features/dashboard';
 import {drawMessages} from '../features/draws';
 import {importMessages} from '../features/imports';
@@ -24,6 +25,7 @@ const catalogs = [
   accountDeletionMessages,
   authMessages,
   commonMessages,
+  ...contentCatalogs,
   dashboardMessages,
   drawMessages,
   errorMessages,
@@ -56,4 +58,6 @@ function getLanguage(locale: string): Language {
 export const i18nProvider = polyglotI18nProvider(
   locale => getMessages(getLanguage(locale)),
   getLanguage(resolveBrowserLocale()),
+  // react-admin translates notifications and field errors again, which may be translated already.
+  {allowMissing: true},
 );

@@ -7,6 +7,7 @@ export type BrandTokens = typeof brandColors.light & {
   stripes: string;
   /** A translucent highlight on `primaryStrong`. */
   onPrimaryOverlay: string;
+  phoneBezel: string;
   pollCover: string;
   scrim: string;
   shadowCard: string;
@@ -30,6 +31,8 @@ export function createBrandTokens(mode: PaletteMode): BrandTokens {
     ...colors,
     stripes: `repeating-linear-gradient(114deg, transparent 0 36px, ${stripeColor} 36.5px 72.5px, transparent 73px), ${colors.primaryStrong}`,
     onPrimaryOverlay: 'rgba(8, 18, 32, 0.24)',
+    phoneBezel:
+      mode === 'light' ? colors.inverseSurface : colors.surfaceSelected,
     pollCover: '#35207F',
     scrim: 'rgba(8, 18, 32, 0.62)',
     shadowCard: mode === 'light' ? '0 2px 10px rgba(17, 26, 36, 0.06)' : 'none',

@@ -69,7 +69,10 @@ export function createControlOverrides(
           fontSize: '1rem',
           '&.MuiInputBase-multiline': {padding: 0},
         },
-        input: {padding: '10.5px 14px'},
+        input: {
+          padding: '10.5px 14px',
+          '&.MuiInputBase-inputAdornedStart': {paddingLeft: 0},
+        },
         notchedOutline: {
           top: 0,
           borderColor: brand.borderControl,

@@ -3,6 +3,7 @@ import {Box, IconButton, Stack, Typography} from '@mui/material';
 import type {ReactElement, ReactNode} from 'react';
 import {Link} from 'react-router-dom';
 import {useMessages} from '../i18n/useMessages';
+import {clampLines} from './clampLines';
 import {useDocumentTitle} from './useDocumentTitle';
 
 interface PageHeaderProps {
@@ -41,15 +42,7 @@ export function PageHeader({
           </IconButton>
         )}
         <Box sx={{minWidth: 0}}>
-          <Typography
-            variant="h1"
-            sx={{
-              overflowWrap: 'anywhere',
-              overflow: 'hidden',
-              display: '-webkit-box',
-              WebkitBoxOrient: 'vertical',
-              WebkitLineClamp: 2,
-            }}>
+          <Typography variant="h1" sx={clampLines(2)}>
             {title}
           </Typography>
           {description && (

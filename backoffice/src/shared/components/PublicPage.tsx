@@ -7,7 +7,7 @@ import {useDocumentTitle} from './useDocumentTitle';
 
 /** Cuts the ticket's zigzag into the bottom edge. */
 const ZIGZAG_MASK =
-  'conic-gradient(from -45deg at bottom, transparent, currentColor 1deg 89deg, transparent 90deg) 50% / 20px 100%';
+  'conic-gradient(from -45deg at bottom, transparent, currentColor 1deg 89deg, transparent 90deg) top / 20px calc(100% + 1px)';
 
 interface PublicPageProps {
   title: string;

@@ -2,12 +2,17 @@ import {TextField, type TextFieldProps} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 
-export type FormTextFieldProps = TextFieldProps & {name: string};
+type FormTextFieldProps = TextFieldProps & {
+  name: string;
+  /** Replaces the general message of a rule, by rule name. */
+  ruleMessages?: Record<string, string>;
+};
 
 /** A text field bound to `name` in the surrounding react-hook-form, with its error below it. */
 export function FormTextField({
   name,
   helperText,
+  ruleMessages,
   ...textFieldProps
 }: FormTextFieldProps): ReactElement {
   const {
@@ -21,7 +26,9 @@ export function FormTextField({
       inputRef={ref}
       value={value ?? ''}
       error={Boolean(error)}
-      helperText={error?.message ?? helperText}
+      helperText={
+        error ? (ruleMessages?.[error.type] ?? error.message) : helperText
+      }
       {...textFieldProps}
     />
   );

@@ -1,0 +1,94 @@
+import {Box, Card} from '@mui/material';
+import {contestSchema, type Contest} from '@zuckerl/contracts';
+import {startOfMinute} from 'date-fns/startOfMinute';
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {SectionCard} from '../../../shared/components/SectionCard';
+import {Tag} from '../../../shared/components/Tag';
+import {useFormatters} from '../../../shared/i18n/formatters';
+import {useMessages} from '../../../shared/i18n/useMessages';
+import {CityField} from '../fields/CityField';
+import {ContentField} from '../fields/ContentField';
+import {FieldRow} from '../fields/FieldRow';
+import {InstantField} from '../fields/InstantField';
+import {IntegerField} from '../fields/IntegerField';
+import {SegmentedField} from '../fields/SegmentedField';
+import type {FormDefinition} from '../form/formDefinition';
+import {ImageSection} from '../images/ImageSection';
+import {PreviewCaption, PreviewTitle} from '../preview/PreviewText';
+import {RemoteImage} from '../RemoteImage';
+import {useCities} from '../useCities';
+
+function ContestFields(): ReactElement {
+  const translate = useMessages();
+  const scope = useWatch<Contest, 'scope'>({name: 'scope'});
+
+  return (
+    <>
+      <SectionCard title={translate('sections.basics')}>
+        <ContentField name="title" />
+        <ContentField name="prize" />
+        <ContentField
+          name="question"
+          isOptional
+          hintKey="fieldHints.contestQuestion"
+        />
+        <ContentField name="conditions" isOptional multiline minRows={3} />
+      </SectionCard>
+      <ImageSection />
+      <SectionCard title={translate('sections.period')}>
+        <FieldRow>
+          <InstantField name="startsAt" />
+          <InstantField name="endsAt" />
+        </FieldRow>
+        <ContentField name="drawAt" type="date" hintKey="fieldHints.drawAt" />
+      </SectionCard>
+      <SectionCard title={translate('sections.eligibility')}>
+        <SegmentedField name="scope" />
+        {scope === 'city' && <CityField name="cityId" />}
+        <FieldRow>
+          <IntegerField name="minAge" isOptional />
+          <IntegerField name="maxAge" isOptional />
+        </FieldRow>
+      </SectionCard>
+    </>
+  );
+}
+
+function ContestPreview(): ReactElement {
+  const translate = useMessages();
+  const {formatDate} = useFormatters();
+  const {getCityName} = useCities();
+  const {title, prize, imageUrl, endsAt, scope, cityId} = useWatch<Contest>();
+  const area =
+    scope === 'city'
+      ? getCityName(cityId ?? '')
+      : translate('choices.scope.austria');
+
+  return (
+    <Card sx={{display: 'flex', alignItems: 'center', gap: 1.5, p: 1.25}}>
+      <RemoteImage url={imageUrl} width={88} height={88} radius={12} />
+      <Box sx={{minWidth: 0}}>
+        {endsAt && (
+          <Tag tone="primary">
+            {translate('preview.until', {date: formatDate(endsAt)})}
+          </Tag>
+        )}
+        <PreviewTitle text={title} />
+        <PreviewCaption>
+          {[prize, area].filter(Boolean).join(' · ')}
+        </PreviewCaption>
+      </Box>
+    </Card>
+  );
+}
+
+export const contestForm: FormDefinition = {
+  schema: contestSchema,
+  Fields: ContestFields,
+  Preview: ContestPreview,
+  createDefaults: () => ({
+    scope: 'austria',
+    startsAt: startOfMinute(new Date()).toISOString(),
+  }),
+};
