@@ -72,6 +72,7 @@ export async function saveCopies<Name extends ContentCollectionName>(
   const copies = Array.from({length: recordCount - 1}, (_, index) => ({
     ...record,
     id: `${record.id}-${index}`,
+    hasEarlyAccess: false,
   }));
   await firestore.runTransaction(transaction =>
     writeContent(firestore, transaction, collectionName, copies),
