@@ -21,12 +21,19 @@ export interface EmulatorAccount extends ApiClient {
   email: string;
   password: string;
   idToken: string;
+  refreshToken: string;
 }
 
 export interface EmulatorClient {
   guest: ApiClient;
   createAccount: (options: AccountOptions) => Promise<EmulatorAccount>;
   signIn: (email: string, password: string) => Promise<EmulatorAccount>;
+}
+
+interface AuthResponse {
+  localId: string;
+  idToken: string;
+  refreshToken: string;
 }
 
 function postJson(
@@ -70,7 +77,7 @@ export function createEmulatorClient(
   async function callAuthApi(
     method: string,
     body: object,
-  ): Promise<{localId: string; idToken: string}> {
+  ): Promise<AuthResponse> {
     // The Auth emulator treats the bearer token "owner" as the project's administrator.
     const response = await postJson(
       `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1/${method}?key=demo`,
@@ -80,14 +87,14 @@ export function createEmulatorClient(
     if (!response.ok) {
       throw new Error(`${method} failed: ${await response.text()}`);
     }
-    return (await response.json()) as {localId: string; idToken: string};
+    return (await response.json()) as AuthResponse;
   }
 
   async function signIn(
     email: string,
     password: string,
   ): Promise<EmulatorAccount> {
-    const {localId, idToken} = await callAuthApi(
+    const {localId, idToken, refreshToken} = await callAuthApi(
       'accounts:signInWithPassword',
       {email, password, returnSecureToken: true},
     );
@@ -97,6 +104,7 @@ export function createEmulatorClient(
       email,
       password,
       idToken,
+      refreshToken,
     };
   }
 

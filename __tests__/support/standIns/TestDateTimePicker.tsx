@@ -1,0 +1,3 @@
+export function TestDateTimePicker(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TestMapCanvas(): null {
+  return null;
+}

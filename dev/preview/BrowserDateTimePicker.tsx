@@ -1,0 +1,3 @@
+export function BrowserDateTimePicker(): null {
+  return null;
+}

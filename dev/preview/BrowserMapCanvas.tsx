@@ -1,0 +1,3 @@
+export function BrowserMapCanvas(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const SignInScreen = (): null => null;
+export const PasskeysScreen = (): null => null;
+export const VerificationNotice = (): null => null;

@@ -1,0 +1,3 @@
+export const ContestsScreen = (): null => null;
+export const ContestDetailScreen = (): null => null;
+export const MyEntriesScreen = (): null => null;

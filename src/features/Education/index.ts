@@ -1,0 +1,2 @@
+export const EducationScreen = (): null => null;
+export const ProgrammeDetailScreen = (): null => null;

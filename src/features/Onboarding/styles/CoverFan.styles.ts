@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  fan: {width: 360, height: 340},
+  disc: {
+    position: 'absolute',
+    top: 22,
+    left: 32,
+    width: 296,
+    height: 296,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.secondary,
+  },
+  cover: {
+    flex: 1,
+    overflow: 'hidden',
+    borderWidth: 5,
+    borderColor: theme.colors.onPrimary,
+    borderRadius: 22,
+  },
+  leftCard: {
+    position: 'absolute',
+    top: 56,
+    left: 10,
+    width: 156,
+    height: 184,
+    transform: [{rotate: '-13deg'}],
+  },
+  rightCard: {
+    position: 'absolute',
+    top: 56,
+    right: 10,
+    width: 156,
+    height: 184,
+    transform: [{rotate: '12deg'}],
+  },
+  centerCard: {
+    position: 'absolute',
+    top: 94,
+    left: 93,
+    width: 174,
+    height: 214,
+    transform: [{rotate: '-2deg'}],
+  },
+  leftBadge: {position: 'absolute', top: -14, left: 12},
+  rightBadge: {position: 'absolute', top: -14, right: 12},
+  centerBadge: {position: 'absolute', bottom: -20, alignSelf: 'center'},
+  sparkles: {position: 'absolute', top: 0, left: 154},
+  candy: {position: 'absolute', right: 14, bottom: 6},
+}));

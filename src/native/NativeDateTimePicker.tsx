@@ -1,0 +1,3 @@
+export function NativeDateTimePicker(): null {
+  return null;
+}

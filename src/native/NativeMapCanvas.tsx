@@ -1,0 +1,3 @@
+export function NativeMapCanvas(): null {
+  return null;
+}

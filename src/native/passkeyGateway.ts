@@ -1,0 +1,3 @@
+import type {PasskeyGateway} from '@/shared/services/passkeyGateway';
+
+export const passkeyGateway = {} as PasskeyGateway;

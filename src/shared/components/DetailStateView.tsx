@@ -1,0 +1,23 @@
+import type {ReactNode} from 'react';
+import type {QueryState} from '../api/queryState';
+import {QueryStateView} from './QueryStateView';
+import {Screen} from './Screen';
+
+interface DetailStateViewProps<Data> {
+  query: QueryState<Data>;
+  /** Renders the whole screen, usually a `DetailLayout`. */
+  children: (data: Data) => ReactNode;
+}
+
+/** Gives a detail screen a back button while it has no data to show. */
+export function DetailStateView<Data>({
+  query,
+  children,
+}: DetailStateViewProps<Data>): ReactNode {
+  const content = (
+    <QueryStateView query={query} skeletonCards={['cover', 'text', 'text']}>
+      {children}
+    </QueryStateView>
+  );
+  return query.data === undefined ? <Screen>{content}</Screen> : content;
+}

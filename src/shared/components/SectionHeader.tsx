@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {styles} from '../styles/SectionHeader.styles';
+import {AppText} from './AppText';
+import {TextButton} from './TextButton';
+
+interface SectionHeaderProps {
+  title: string;
+  onSeeAll?: () => void;
+  /** Large white text for a `BrandHeader`. */
+  isOnBrand?: boolean;
+}
+
+export function SectionHeader({
+  title,
+  onSeeAll,
+  isOnBrand = false,
+}: SectionHeaderProps): ReactElement {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      <AppText
+        variant={isOnBrand ? 'display' : 'heading'}
+        color={isOnBrand ? 'onPrimary' : 'textPrimary'}
+        role="heading"
+        style={styles.title}>
+        {title}
+      </AppText>
+      {onSeeAll && (
+        <TextButton
+          label={t('common.seeAll')}
+          accessibilityLabel={t('common.seeAllOf', {title})}
+          color={isOnBrand ? 'onPrimary' : 'primaryText'}
+          onPress={onSeeAll}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type {career as english} from '../en/career';
+
+export const career: typeof english = {};

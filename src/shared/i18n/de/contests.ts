@@ -1,0 +1,3 @@
+import type {contests as english} from '../en/contests';
+
+export const contests: typeof english = {};

@@ -1,0 +1,3 @@
+import type {education as english} from '../en/education';
+
+export const education: typeof english = {};

@@ -1,0 +1,3 @@
+import type {polls as english} from '../en/polls';
+
+export const polls: typeof english = {};

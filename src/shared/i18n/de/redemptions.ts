@@ -1,0 +1,3 @@
+import type {redemptions as english} from '../en/redemptions';
+
+export const redemptions: typeof english = {};

@@ -1,0 +1,3 @@
+import type {todo as english} from '../en/todo';
+
+export const todo: typeof english = {};

@@ -1,0 +1,3 @@
+import type {trends as english} from '../en/trends';
+
+export const trends: typeof english = {};

@@ -1,0 +1,4 @@
+export interface DateTimePickerProps {
+  value: Date;
+  onChange: (value: Date) => void;
+}

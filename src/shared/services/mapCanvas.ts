@@ -1,0 +1,5 @@
+import type {Bounds} from '@zuckerl/contracts';
+
+export interface MapCanvasProps {
+  initialBounds: Bounds;
+}
