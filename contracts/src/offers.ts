@@ -65,8 +65,9 @@ export interface Offer extends ContentMetadata {
   cityIds: string[];
 }
 
+/** `conditions` is cut to 200 characters and an ellipsis; `getOffer` returns it whole. */
 export interface OfferSummary extends Omit<Offer, 'branches'> {
-  /** Nearest to `userCoordinates`, or else to the city. Null for an online offer. */
+  /** Inside `bounds`, and nearest to `userCoordinates` or else to the city. Null for an online offer. */
   nearestBranch: Branch | null;
   branchCount: number;
   /** The exclusive end of `validTo` in Vienna. */

@@ -28,6 +28,8 @@ interface CatalogState<Name extends ContentCollectionName> {
   catalog: Catalog<StoredContent<Name>>;
   /** The catalog holds every write up to this version of the collection. */
   version: number;
+  /** When the version document was created; versions of another one are not comparable. */
+  creationTime: string | undefined;
   pendingLoad?: Promise<void>;
 }
 
@@ -43,16 +45,30 @@ export function createCatalogLoader<Name extends ContentCollectionName>(
 ): CatalogLoader<Name> {
   const states = new WeakMap<Firestore, CatalogState<Name>>();
 
-  function createState(firestore: Firestore): CatalogState<Name> {
-    const state = {
-      catalog: new Catalog<StoredContent<Name>>({
+  /** Starts from an empty catalog when the stored data was restored, or deleted and loaded anew. */
+  async function readState(
+    firestore: Firestore,
+  ): Promise<{state: CatalogState<Name>; storedVersion: number}> {
+    const versionBeforeRead =
+      states.get(firestore)?.version ?? UNLOADED_VERSION;
+    const snapshot = await getVersionDocument(firestore, collectionName).get();
+    const storedVersion = snapshot.data()?.version ?? 0;
+    const creationTime = snapshot.createTime?.valueOf();
+
+    let state = states.get(firestore);
+    if (
+      !state ||
+      state.creationTime !== creationTime ||
+      storedVersion < versionBeforeRead
+    ) {
+      const catalog = new Catalog<StoredContent<Name>>({
         compareRecords,
         getSearchTexts: searchTextGetters[collectionName],
-      }),
-      version: UNLOADED_VERSION,
-    };
-    states.set(firestore, state);
-    return state;
+      });
+      state = {catalog, creationTime, version: UNLOADED_VERSION};
+      states.set(firestore, state);
+    }
+    return {state, storedVersion};
   }
 
   async function loadChanges(
@@ -79,16 +95,7 @@ export function createCatalogLoader<Name extends ContentCollectionName>(
   }
 
   return async function loadCatalog(context) {
-    const {firestore} = context;
-    let state = states.get(firestore) ?? createState(firestore);
-    const versionBeforeRead = state.version;
-    const storedVersion =
-      (await getVersionDocument(firestore, collectionName).get()).data()
-        ?.version ?? 0;
-    if (storedVersion < versionBeforeRead) {
-      // The database was restored from a backup.
-      state = createState(firestore);
-    }
+    const {state, storedVersion} = await readState(context.firestore);
     // A shared load that started before the latest write leaves the version too low.
     while (state.version < storedVersion) {
       state.pendingLoad ??= loadChanges(context, state, storedVersion).finally(

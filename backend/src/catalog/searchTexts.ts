@@ -1,5 +1,5 @@
 import type {ContentCollectionName, ContentRecords} from '@zuckerl/contracts';
-import type {SearchTexts} from './searchIndex';
+import type {SearchTexts} from './searchDocument';
 
 /** The texts that a search covers, in the app and in the back office. */
 export const searchTextGetters: {

@@ -1,9 +1,6 @@
-import {
-  isPublished,
-  type ContentRecord,
-  type ContentState,
-} from '@zuckerl/contracts';
+import {type ContentRecord, type ContentState} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
+import {createPublishedFilter} from './visibility';
 
 /** Creates a function that derives a record's state at `currentTime`. */
 export function createStateGetter(
@@ -11,6 +8,7 @@ export function createStateGetter(
 ): (record: ContentRecord) => ContentState {
   const currentInstant = currentTime.toISOString();
   const currentDate = getViennaDate(currentTime);
+  const isPublished = createPublishedFilter(currentTime);
 
   function hasEnded(record: ContentRecord): boolean {
     return (
@@ -38,7 +36,7 @@ export function createStateGetter(
     if (hasEnded(record)) {
       return 'ended';
     }
-    return isPublished(record, currentTime) && !isHiddenUntilStart(record)
+    return isPublished(record) && !isHiddenUntilStart(record)
       ? 'live'
       : 'scheduled';
   };

@@ -6,9 +6,9 @@ import {
   createCatalogLoader,
   type CatalogLoader,
 } from '../catalog/catalogLoader';
+import type {ServerContext} from '../core/serverContext';
 
-/** For each collection, all of its records in any state, the latest change first. */
-export const editorCatalogLoaders = Object.fromEntries(
+const catalogLoaders = Object.fromEntries(
   CONTENT_COLLECTION_NAMES.map(collectionName => [
     collectionName,
     createCatalogLoader(collectionName, {
@@ -17,3 +17,11 @@ export const editorCatalogLoaders = Object.fromEntries(
     }),
   ]),
 ) as {[Name in ContentCollectionName]: CatalogLoader<Name>};
+
+/** All records of the collection in any state, the latest change first. */
+export function loadEditorCatalog<Name extends ContentCollectionName>(
+  context: ServerContext,
+  collectionName: Name,
+): ReturnType<CatalogLoader<Name>> {
+  return catalogLoaders[collectionName](context);
+}

@@ -10,7 +10,7 @@ import {
   getVersionDocument,
   writeContent,
 } from './contentStore';
-import {editorCatalogLoaders} from './editorCatalog';
+import {loadEditorCatalog} from './editorCatalog';
 import {omitDuplicates} from './importDuplicates';
 import {splitIntoBatches} from './writeLimits';
 
@@ -32,7 +32,7 @@ function importBatch<Name extends ImportCollectionName>(
   return firestore.runTransaction(async transaction => {
     // Locking the version document keeps the catalog current until this transaction commits.
     await transaction.get(getVersionDocument(firestore, collectionName));
-    const catalog = await editorCatalogLoaders[collectionName](context);
+    const catalog = await loadEditorCatalog(context, collectionName);
     const newRecords = omitDuplicates<ContentRecords[Name]>(
       records,
       catalog.getRecords(),

@@ -11,7 +11,7 @@ import {slicePage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 import {createStateGetter} from './contentState';
 import {omitStorageFields, type StoredContent} from './contentStore';
-import {editorCatalogLoaders} from './editorCatalog';
+import {loadEditorCatalog} from './editorCatalog';
 
 type ListRequest = CallableInput<'listContentRecords'>;
 type StoredRecord = StoredContent<ContentCollectionName>;
@@ -34,6 +34,9 @@ function getFieldValue(
 
 /** A missing value sorts like an empty string. */
 function compareValues(first: unknown, second: unknown): number {
+  if (typeof first === 'number' && typeof second === 'number') {
+    return first - second;
+  }
   return compareGermanText(String(first ?? ''), String(second ?? ''));
 }
 
@@ -89,11 +92,11 @@ export async function listContentRecords(
   context: ServerContext,
   request: ListRequest,
 ): Promise<CountedPage<ContentListItem>> {
-  const catalog = await editorCatalogLoaders[request.collectionName](context);
+  const catalog = await loadEditorCatalog(context, request.collectionName);
   const getState = createStateGetter(context.getCurrentTime());
-  const records = catalog.findRecords(
+  const records = catalog.searchRecords(
+    catalog.getRecords().filter(createRecordFilter(request, getState)),
     request.query,
-    createRecordFilter(request, getState),
   );
   const page = slicePage(
     sortRecords(records, request, getState),

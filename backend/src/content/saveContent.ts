@@ -13,7 +13,7 @@ import {createRefusal} from '../core/refusal';
 import type {ServerContext} from '../core/serverContext';
 import {getContentCollection, writeContent} from './contentStore';
 import {deriveFields} from './derivedFields';
-import {assertDocumentSize} from './writeLimits';
+import {assertDocumentSize, splitIntoBatches} from './writeLimits';
 
 async function saveRecord<Name extends ContentCollectionName>(
   firestore: Firestore,
@@ -55,26 +55,34 @@ async function saveRecord<Name extends ContentCollectionName>(
   });
 }
 
+/** Updates as many offers as fit one transaction, and repeats until none is left. */
 async function copyPartnerNameToOffers(
   firestore: Firestore,
   partner: Partner,
 ): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    const {docs} = await transaction.get(
-      getContentCollection(firestore, 'offers').where(
-        'partnerId',
-        '==',
-        partner.id,
-      ),
-    );
-    const renamedOffers = docs
-      .map(document => document.data())
-      .filter(offer => offer.partnerName !== partner.name)
-      .map(offer => ({...offer, partnerName: partner.name}));
-    if (renamedOffers.length > 0) {
-      await writeContent(firestore, transaction, 'offers', renamedOffers);
-    }
-  });
+  const hasRemainingOffers = await firestore.runTransaction(
+    async transaction => {
+      const {docs} = await transaction.get(
+        getContentCollection(firestore, 'offers').where(
+          'partnerId',
+          '==',
+          partner.id,
+        ),
+      );
+      const renamedOffers = docs
+        .map(document => document.data())
+        .filter(offer => offer.partnerName !== partner.name)
+        .map(offer => ({...offer, partnerName: partner.name}));
+      const [firstBatch, ...remainingBatches] = splitIntoBatches(renamedOffers);
+      if (firstBatch) {
+        await writeContent(firestore, transaction, 'offers', firstBatch);
+      }
+      return remainingBatches.length > 0;
+    },
+  );
+  if (hasRemainingOffers) {
+    await copyPartnerNameToOffers(firestore, partner);
+  }
 }
 
 export async function saveContent(

@@ -1,4 +1,8 @@
-import {isPublished, type ContentCollectionName} from '@zuckerl/contracts';
+import {
+  isPublished,
+  type ContentCollectionName,
+  type ContentMetadata,
+} from '@zuckerl/contracts';
 import type {Query} from 'firebase-admin/firestore';
 import type {HttpsError} from 'firebase-functions/https';
 import {createRefusal} from '../core/refusal';
@@ -28,6 +32,15 @@ export function queryPublished<Name extends ContentCollectionName>(
   return getContentCollection(firestore, collectionName)
     .where('isArchived', '==', false)
     .where('publishedAt', '<=', getCurrentTime().toISOString());
+}
+
+/** The form of `isPublished` for long lists: it compares stored instants without parsing them. */
+export function createPublishedFilter(
+  currentTime: Date,
+): (record: ContentMetadata) => boolean {
+  const currentInstant = currentTime.toISOString();
+  return ({isArchived, publishedAt}) =>
+    !isArchived && publishedAt !== null && publishedAt <= currentInstant;
 }
 
 export async function readPublished<Name extends ContentCollectionName>(

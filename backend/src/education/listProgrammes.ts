@@ -1,5 +1,4 @@
 import {
-  isPublished,
   type CallableInput,
   type CountedPage,
   type Programme,
@@ -7,6 +6,7 @@ import {
 import {createCatalogLoader} from '../catalog/catalogLoader';
 import {compareGermanText} from '../catalog/textOrder';
 import {omitStorageFields} from '../content/contentStore';
+import {createPublishedFilter} from '../content/visibility';
 import {slicePage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 
@@ -21,12 +21,10 @@ export async function listProgrammes(
   {level, query, cursor}: CallableInput<'listProgrammes'>,
 ): Promise<CountedPage<Programme>> {
   const catalog = await loadProgrammeCatalog(context);
-  const currentTime = context.getCurrentTime();
-  const programmes = catalog.findRecords(
-    query,
-    programme =>
-      programme.level === level && isPublished(programme, currentTime),
-  );
-  const page = slicePage(programmes, cursor);
+  const isPublished = createPublishedFilter(context.getCurrentTime());
+  const programmes = catalog
+    .getRecords()
+    .filter(programme => programme.level === level && isPublished(programme));
+  const page = slicePage(catalog.searchRecords(programmes, query), cursor);
   return {...page, items: page.items.map(omitStorageFields)};
 }

@@ -1,4 +1,5 @@
 import type {Bounds, Branch, Coordinates, Offer} from '@zuckerl/contracts';
+import type {BranchPoint} from './offerEntries';
 import type {OfferMatch} from './offerMatches';
 
 /** The totals and the bounding box of one or more branches. */
@@ -10,8 +11,10 @@ export interface BranchGroup extends Bounds {
   longitudeSum: number;
 }
 
-function createGroup(offer: Offer, branch: Branch): BranchGroup {
-  const {lat, lng} = branch;
+function createGroup(
+  offer: Offer,
+  {lat, lng, branch}: BranchPoint,
+): BranchGroup {
   return {
     firstOffer: offer,
     firstBranch: branch,
@@ -55,16 +58,16 @@ export function groupBranchesByCell(
 ): BranchGroup[] {
   const columnCount = Math.ceil(360 / cellDegrees);
   const groupsByCell = new Map<number, BranchGroup>();
-  for (const {offer, branches} of matches) {
-    for (const branch of branches) {
+  for (const {offer, points} of matches) {
+    for (const point of points) {
       const cellIndex =
-        Math.floor(branch.lat / cellDegrees) * columnCount +
-        Math.floor(branch.lng / cellDegrees);
+        Math.floor(point.lat / cellDegrees) * columnCount +
+        Math.floor(point.lng / cellDegrees);
       const group = groupsByCell.get(cellIndex);
       if (group) {
-        mergeGroup(group, createGroup(offer, branch));
+        mergeGroup(group, createGroup(offer, point));
       } else {
-        groupsByCell.set(cellIndex, createGroup(offer, branch));
+        groupsByCell.set(cellIndex, createGroup(offer, point));
       }
     }
   }

@@ -15,7 +15,7 @@ function sortByDistance(
   return matches
     .map(match => ({
       match,
-      distanceMeters: findNearestBranch(match.branches, origin).distanceMeters,
+      distanceMeters: findNearestBranch(match.points, origin).distanceMeters,
     }))
     .sort((first, second) => first.distanceMeters - second.distanceMeters)
     .map(({match}) => match);

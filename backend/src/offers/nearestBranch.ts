@@ -3,22 +3,23 @@ import {
   type Branch,
   type Coordinates,
 } from '@zuckerl/contracts';
+import type {BranchPoint} from './offerEntries';
 
 interface NearestBranch {
   branch: Branch | null;
   distanceMeters: number;
 }
 
-/** Without branches the distance is `Number.MAX_VALUE`, which sorts an online offer last. */
+/** Without `points` the distance is `Number.MAX_VALUE`, which sorts an online offer last. */
 export function findNearestBranch(
-  branches: Branch[],
+  points: BranchPoint[],
   origin: Coordinates,
 ): NearestBranch {
   let nearest: NearestBranch = {branch: null, distanceMeters: Number.MAX_VALUE};
-  for (const branch of branches) {
-    const distanceMeters = getDistanceMeters(origin, branch);
+  for (const point of points) {
+    const distanceMeters = getDistanceMeters(origin, point);
     if (distanceMeters < nearest.distanceMeters) {
-      nearest = {branch, distanceMeters};
+      nearest = {branch: point.branch, distanceMeters};
     }
   }
   return nearest;

@@ -1,33 +1,25 @@
-import {
-  isOfferInCity,
-  isPublished,
-  type Bounds,
-  type Branch,
-  type CallableInput,
-  type Coordinates,
-} from '@zuckerl/contracts';
+import {isOfferInCity, type CallableInput} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
 import type {CallContext} from '../core/endpoint';
 import {readProfile} from '../profiles/profileStore';
 import {isInEarlyAccess, isInPushAudience} from '../push/earlyAccess';
 import {loadOfferCatalog, type StoredOffer} from './offerCatalog';
-import {isOfferValidOn} from './offerValidity';
+import {
+  findPointsInside,
+  getOfferEntries,
+  getOfferEntry,
+  type BranchPoint,
+  type OfferEntry,
+} from './offerEntries';
 
 export interface OfferMatch {
   offer: StoredOffer;
   /** The offer's branches inside the request's `bounds`, or all of them without `bounds`. */
-  branches: Branch[];
+  points: BranchPoint[];
   isEarlyAccess: boolean;
 }
 
-type OfferFilter = (offer: StoredOffer) => boolean;
-
-function isInsideBounds(
-  {lat, lng}: Coordinates,
-  {north, south, east, west}: Bounds,
-): boolean {
-  return south <= lat && lat <= north && west <= lng && lng <= east;
-}
+type EntryFilter = (entry: OfferEntry) => boolean;
 
 function createRequestFilter({
   cityId,
@@ -35,16 +27,39 @@ function createRequestFilter({
   category,
   kind,
   offerIds,
-}: CallableInput<'listOffers'>): OfferFilter {
+}: CallableInput<'listOffers'>): EntryFilter {
   const requestedIds = offerIds && new Set(offerIds);
-  const isInArea: OfferFilter = bounds
-    ? offer => offer.branches.some(branch => isInsideBounds(branch, bounds))
-    : offer => requestedIds !== undefined || isOfferInCity(offer, cityId);
-  return offer =>
-    (!category || offer.category === category) &&
-    (!kind || offer.kind === kind) &&
-    (!requestedIds || requestedIds.has(offer.id)) &&
-    isInArea(offer);
+  const isInArea: EntryFilter = bounds
+    ? entry => findPointsInside(entry, bounds).length > 0
+    : entry => requestedIds !== undefined || isOfferInCity(entry, cityId);
+  return entry =>
+    (!category || entry.category === category) &&
+    (!kind || entry.kind === kind) &&
+    (!requestedIds || requestedIds.has(entry.id)) &&
+    isInArea(entry);
+}
+
+/** Reads the caller's profile only when one of `entries` is in early access. */
+async function filterVisibleEntries(
+  {firestore, caller}: CallContext<'listOffers'>,
+  entries: OfferEntry[],
+  currentTime: Date,
+): Promise<OfferEntry[]> {
+  const currentDay = Date.parse(getViennaDate(currentTime));
+  const currentTimeMs = currentTime.getTime();
+  const isPublic: EntryFilter = entry => entry.publicationTime <= currentTimeMs;
+  const isPushed: EntryFilter = entry =>
+    !isPublic(entry) && isInEarlyAccess(entry.offer, currentTime);
+  const profile = entries.some(isPushed)
+    ? await readProfile(firestore, caller.userId)
+    : null;
+  return entries.filter(
+    entry =>
+      entry.firstDay <= currentDay &&
+      currentDay <= entry.lastDay &&
+      (isPublic(entry) ||
+        (isPushed(entry) && isInPushAudience(profile, entry.offer))),
+  );
 }
 
 /** The offers that match `request` and that the caller may see now, by relevance or newest first. */
@@ -52,31 +67,25 @@ export async function findOfferMatches(
   context: CallContext<'listOffers'>,
   request: CallableInput<'listOffers'>,
 ): Promise<OfferMatch[]> {
+  const {query, bounds} = request;
   const catalog = await loadOfferCatalog(context);
   const currentTime = context.getCurrentTime();
-  const currentDate = getViennaDate(currentTime);
-  const needsProfile = catalog
-    .getRecords()
-    .some(offer => isInEarlyAccess(offer, currentTime));
-  const profile = needsProfile
-    ? await readProfile(context.firestore, context.caller.userId)
-    : null;
-
-  const isRequested = createRequestFilter(request);
-  const isVisible: OfferFilter = offer =>
-    isOfferValidOn(offer, currentDate) &&
-    (isInEarlyAccess(offer, currentTime)
-      ? isInPushAudience(profile, offer)
-      : isPublished(offer, currentTime));
-
-  const {query, bounds} = request;
-  return catalog
-    .findRecords(query, offer => isRequested(offer) && isVisible(offer))
-    .map(offer => ({
-      offer,
-      branches: bounds
-        ? offer.branches.filter(branch => isInsideBounds(branch, bounds))
-        : offer.branches,
-      isEarlyAccess: isInEarlyAccess(offer, currentTime),
-    }));
+  const requestedEntries = getOfferEntries(catalog.getRecords()).filter(
+    createRequestFilter(request),
+  );
+  let entries = await filterVisibleEntries(
+    context,
+    requestedEntries,
+    currentTime,
+  );
+  if (query) {
+    const offers = entries.map(entry => entry.offer);
+    entries = catalog.searchRecords(offers, query).map(getOfferEntry);
+  }
+  const currentTimeMs = currentTime.getTime();
+  return entries.map(entry => ({
+    offer: entry.offer,
+    points: bounds ? findPointsInside(entry, bounds) : entry.points,
+    isEarlyAccess: entry.publicationTime > currentTimeMs,
+  }));
 }

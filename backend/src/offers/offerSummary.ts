@@ -17,17 +17,17 @@ function truncateConditions(conditions: string): string {
 
 /** Without an `origin`, `nearestBranch` is the first branch. */
 export function createOfferSummary(
-  {offer, branches, isEarlyAccess}: OfferMatch,
+  {offer, points, isEarlyAccess}: OfferMatch,
   origin: Coordinates | undefined,
 ): OfferSummary {
-  const {branches: allBranches, ...fields} = omitStorageFields(offer);
+  const {branches, ...fields} = omitStorageFields(offer);
   return {
     ...fields,
     conditions: truncateConditions(offer.conditions),
     nearestBranch: origin
-      ? findNearestBranch(branches, origin).branch
-      : (branches[0] ?? null),
-    branchCount: allBranches.length,
+      ? findNearestBranch(points, origin).branch
+      : (points[0]?.branch ?? null),
+    branchCount: branches.length,
     expiresAt: getOfferExpiry(offer),
     isEarlyAccess,
   };

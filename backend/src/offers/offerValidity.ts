@@ -1,5 +1,6 @@
 import type {Offer} from '@zuckerl/contracts';
 import {getViennaDayEnd} from '@zuckerl/contracts/viennaTime';
+import {getCachedValue} from '../catalog/getCachedValue';
 
 /** Time zone conversion is slow, and offers share few dates. */
 const expiryInstantsByDate = new Map<string, string>();
@@ -13,10 +14,7 @@ export function isOfferValidOn(
 
 /** The exclusive end of `validTo` in Vienna. */
 export function getOfferExpiry({validTo}: Offer): string {
-  let expiresAt = expiryInstantsByDate.get(validTo);
-  if (!expiresAt) {
-    expiresAt = getViennaDayEnd(validTo).toISOString();
-    expiryInstantsByDate.set(validTo, expiresAt);
-  }
-  return expiresAt;
+  return getCachedValue(expiryInstantsByDate, validTo, () =>
+    getViennaDayEnd(validTo).toISOString(),
+  );
 }

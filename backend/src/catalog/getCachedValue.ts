@@ -1,0 +1,17 @@
+interface Cache<Key, Value> {
+  get: (key: Key) => Value | undefined;
+  set: (key: Key, value: Value) => unknown;
+}
+
+export function getCachedValue<Key, Value>(
+  cache: Cache<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = createValue(key);
+    cache.set(key, value);
+  }
+  return value;
+}
