@@ -1,6 +1,7 @@
 // Usage: runWithEmulators.ts [--phone] [--entry <backend entry>] <environment name> <shell command>
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {createInterface} from 'node:readline';
 import {parseArgs} from 'node:util';
 import {context as createBuildContext} from 'esbuild';
 import {createBundleOptions} from '../../backend/scripts/bundleOptions';
@@ -12,6 +13,15 @@ import {
 } from '../environments';
 import {writeEmulatorProject} from './emulatorProject';
 import {parsePhoneHost} from './phoneHost';
+
+/** firebase-functions logs this for every call and has no log level setting. */
+const CALL_LOG_MESSAGE = 'Callable request verification passed';
+
+function printOutputLine(line: string): void {
+  if (!line.includes(CALL_LOG_MESSAGE)) {
+    console.log(line);
+  }
+}
 
 async function runWithEmulators(): Promise<void> {
   const {values, positionals} = parseArgs({
@@ -49,7 +59,7 @@ async function runWithEmulators(): Promise<void> {
     positionals.slice(1).join(' '),
   ];
   const firebaseProcess = spawn('firebase', firebaseArguments, {
-    stdio: 'inherit',
+    stdio: ['inherit', 'pipe', 'inherit'],
     env: {
       ...process.env,
       // Stops Google's auth library from probing for a cloud metadata server.
@@ -61,6 +71,7 @@ async function runWithEmulators(): Promise<void> {
       EXPO_PUBLIC_DEV_HOST: host,
     },
   });
+  createInterface({input: firebaseProcess.stdout}).on('line', printOutputLine);
   // Ctrl-C reaches the Firebase CLI through the process group; this process waits for its shutdown.
   process.on('SIGINT', () => undefined);
   const [exitCode] = (await once(firebaseProcess, 'exit')) as [number | null];
