@@ -1,4 +1,4 @@
-import {configureStore, type Store} from '@reduxjs/toolkit';
+import {combineReducers, configureStore, type Store} from '@reduxjs/toolkit';
 import {persistStore, type Persistor} from 'redux-persist';
 import {savedOffersSlice, savedOffersStorageFormat} from '@/features/Offers';
 import {pushSlice, pushStorageFormat} from '@/features/Push';
@@ -27,33 +27,34 @@ export function createAppStore(): {store: Store; persistor: Persistor} {
     store.dispatch(setStorageFault({storageKey, fault}));
   };
 
+  const reducer = combineReducers({
+    network: networkSlice.reducer,
+    storageFaults: storageFaultSlice.reducer,
+    session: persistSlice(
+      sessionSlice.reducer,
+      sessionStorageFormat,
+      reportFault,
+    ),
+    preferences: persistSlice(
+      preferencesSlice.reducer,
+      preferencesStorageFormat,
+      reportFault,
+    ),
+    savedOffers: persistSlice(
+      savedOffersSlice.reducer,
+      savedOffersStorageFormat,
+      reportFault,
+    ),
+    issuedCodes: persistSlice(
+      issuedCodesSlice.reducer,
+      issuedCodesStorageFormat,
+      reportFault,
+    ),
+    tasks: persistSlice(tasksSlice.reducer, tasksStorageFormat, reportFault),
+    push: persistSlice(pushSlice.reducer, pushStorageFormat, reportFault),
+  });
   const store = configureStore({
-    reducer: {
-      network: networkSlice.reducer,
-      storageFaults: storageFaultSlice.reducer,
-      session: persistSlice(
-        sessionSlice.reducer,
-        sessionStorageFormat,
-        reportFault,
-      ),
-      preferences: persistSlice(
-        preferencesSlice.reducer,
-        preferencesStorageFormat,
-        reportFault,
-      ),
-      savedOffers: persistSlice(
-        savedOffersSlice.reducer,
-        savedOffersStorageFormat,
-        reportFault,
-      ),
-      issuedCodes: persistSlice(
-        issuedCodesSlice.reducer,
-        issuedCodesStorageFormat,
-        reportFault,
-      ),
-      tasks: persistSlice(tasksSlice.reducer, tasksStorageFormat, reportFault),
-      push: persistSlice(pushSlice.reducer, pushStorageFormat, reportFault),
-    },
+    reducer,
     // redux-persist's actions carry functions, and both checks walk every task on each action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({serializableCheck: false, immutableCheck: false}),

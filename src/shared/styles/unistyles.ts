@@ -11,5 +11,5 @@ declare module 'react-native-unistyles' {
 
 StyleSheet.configure({
   themes: {light: lightTheme, dark: darkTheme},
-  settings: {adaptiveThemes: true, CSSVars: false},
+  settings: {adaptiveThemes: true},
 });

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
-  slide: (width: number) => ({width}),
+  slide: (width: number) => ({width, flexGrow: 1}),
   header: {flex: 1},
   // The top margin leaves room for the wordmark, which stays in place above the slides.
   artworkArea: {
