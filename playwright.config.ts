@@ -57,7 +57,7 @@ export default defineConfig({
       ...serverOptions,
       name: 'app preview',
       port: TEST_PORTS.preview,
-      command: `npx expo export dev/preview --platform web --output-dir "${PREVIEW_DIRECTORY}" && ${createServeCommand(PREVIEW_DIRECTORY, TEST_PORTS.preview)}`,
+      command: `npx expo export --platform web --output-dir "${PREVIEW_DIRECTORY}" dev/preview && ${createServeCommand(PREVIEW_DIRECTORY, TEST_PORTS.preview)}`,
     },
   ],
 });
