@@ -45,6 +45,23 @@ export async function readContent<Name extends ContentCollectionName>(
 }
 
 /**
+ * Reads a record that the transaction will pass to `writeContent`. It locks the collection's version
+ * in the same request, so that the read in `writeContent` never waits for a competing transaction.
+ */
+export async function readContentForUpdate<Name extends ContentCollectionName>(
+  firestore: Firestore,
+  transaction: Transaction,
+  collectionName: Name,
+  recordId: string,
+): Promise<StoredContent<Name> | undefined> {
+  const [snapshot] = await transaction.getAll<object, object>(
+    getContentCollection(firestore, collectionName).doc(recordId),
+    getVersionDocument(firestore, collectionName),
+  );
+  return snapshot?.data() as StoredContent<Name> | undefined;
+}
+
+/**
  * The only way to write content: it also advances the collection's version. It reads, so call it
  * after the transaction's other reads and before its other writes.
  */

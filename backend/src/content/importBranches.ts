@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {LIMITS, type Branch} from '@zuckerl/contracts';
 import type {Firestore} from 'firebase-admin/firestore';
 import {createRefusal} from '../core/refusal';
-import {getContentCollection, writeContent} from './contentStore';
+import {readContentForUpdate, writeContent} from './contentStore';
 import {omitDuplicates} from './importDuplicates';
 import {createNotFoundRefusal} from './visibility';
 import {assertDocumentSize} from './writeLimits';
@@ -25,11 +25,12 @@ export function importBranches(
 ): Promise<number> {
   const branches = inputs.map(input => ({...input, id: randomUUID()}));
   return firestore.runTransaction(async transaction => {
-    const offer = (
-      await transaction.get(
-        getContentCollection(firestore, 'offers').doc(offerId),
-      )
-    ).data();
+    const offer = await readContentForUpdate(
+      firestore,
+      transaction,
+      'offers',
+      offerId,
+    );
     if (!offer) {
       throw createNotFoundRefusal('offers', offerId);
     }

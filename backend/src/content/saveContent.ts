@@ -11,7 +11,11 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {parseInput} from '../core/parseInput';
 import {createRefusal} from '../core/refusal';
 import type {ServerContext} from '../core/serverContext';
-import {getContentCollection, writeContent} from './contentStore';
+import {
+  getContentCollection,
+  readContentForUpdate,
+  writeContent,
+} from './contentStore';
 import {deriveFields} from './derivedFields';
 import {assertDocumentSize, splitIntoBatches} from './writeLimits';
 
@@ -24,11 +28,16 @@ async function saveRecord<Name extends ContentCollectionName>(
     contentSchemas[collectionName],
     unvalidatedRecord,
   );
-  const collection = getContentCollection(firestore, collectionName);
-  const document = input.id ? collection.doc(input.id) : collection.doc();
+  const recordId =
+    input.id ?? getContentCollection(firestore, collectionName).doc().id;
 
   return firestore.runTransaction(async transaction => {
-    const storedRecord = (await transaction.get(document)).data();
+    const storedRecord = await readContentForUpdate(
+      firestore,
+      transaction,
+      collectionName,
+      recordId,
+    );
     if (storedRecord && storedRecord.revision !== input.revision) {
       throw createRefusal(
         'conflict',
@@ -44,7 +53,7 @@ async function saveRecord<Name extends ContentCollectionName>(
     const record = {
       ...input,
       ...derivedFields,
-      id: document.id,
+      id: recordId,
       revision: (storedRecord?.revision ?? 0) + 1,
     } as ContentRecord as ContentRecords[Name];
     assertDocumentSize(record);
