@@ -62,7 +62,7 @@ async function createRedemptions(context: ActivityContext): Promise<void> {
           userId,
           time: pickTime(
             `${offerId} ${index}`,
-            firstDay + Math.floor(index * daysPerCode),
+            firstDay + Math.floor((index + 0.5) * daysPerCode),
           ),
           // Spreads the scannedCount scans evenly over the indexes.
           isScanned: (index * scannedCount) % issuedCount < scannedCount,
