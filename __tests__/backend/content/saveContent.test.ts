@@ -40,6 +40,20 @@ describe('saveContent', () => {
     ).rejects.toMatchObject(buildRefusal('conflict'));
   });
 
+  it('accepts one of two parallel saves of the same revision', async () => {
+    const backend = createTestBackend();
+    const offer = await backend.createOffer();
+
+    const results = await Promise.allSettled([
+      backend.saveContent('offers', offer),
+      backend.saveContent('offers', offer),
+    ]);
+
+    expect(results.filter(({status}) => status === 'rejected')).toMatchObject([
+      {reason: buildRefusal('conflict')},
+    ]);
+  });
+
   it.each([
     {field: 'title', rule: 'max', overrides: {title: 'x'.repeat(201)}},
     {field: 'title', rule: 'required', overrides: {title: '   '}},
