@@ -20,8 +20,12 @@ const serverOptions = {
 };
 
 /** `vite preview` serves any static directory, with index.html for unknown paths. */
-function createServeCommand(directory: string, port: number): string {
-  return `npx vite preview --outDir "${directory}" --host ${LOOPBACK_HOST} --port ${port} --strictPort`;
+function createServeCommand(
+  projectDirectory: string,
+  outputDirectory: string,
+  port: number,
+): string {
+  return `npx vite preview ${projectDirectory} --outDir "${outputDirectory}" --host ${LOOPBACK_HOST} --port ${port} --strictPort`;
 }
 
 export default defineConfig({
@@ -51,13 +55,13 @@ export default defineConfig({
       ...serverOptions,
       name: 'back office',
       port: TEST_PORTS.backoffice,
-      command: `npx vite build dev/backoffice --outDir "${BACKOFFICE_DIRECTORY}" --emptyOutDir && ${createServeCommand(BACKOFFICE_DIRECTORY, TEST_PORTS.backoffice)}`,
+      command: `npx vite build dev/backoffice --outDir "${BACKOFFICE_DIRECTORY}" --emptyOutDir && ${createServeCommand('dev/backoffice', BACKOFFICE_DIRECTORY, TEST_PORTS.backoffice)}`,
     },
     {
       ...serverOptions,
       name: 'app preview',
       port: TEST_PORTS.preview,
-      command: `npx expo export --platform web --output-dir "${PREVIEW_DIRECTORY}" dev/preview && ${createServeCommand(PREVIEW_DIRECTORY, TEST_PORTS.preview)}`,
+      command: `npx expo export --platform web --output-dir "${PREVIEW_DIRECTORY}" dev/preview && ${createServeCommand('dev/preview', PREVIEW_DIRECTORY, TEST_PORTS.preview)}`,
     },
   ],
 });
