@@ -17,6 +17,7 @@ export function createFakePushGateway(initialToken: string): FakePushGateway {
 
   return {
     platform: 'ios',
+    setChannelNames: () => Promise.resolve(),
     register: () => Promise.resolve(token),
     onTokenRefresh: tokenRefreshes.subscribe,
     onReceive: pushes.subscribe,

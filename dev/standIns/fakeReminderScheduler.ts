@@ -5,6 +5,8 @@ import type {
 import {createEmitter} from './emitter';
 
 export interface FakeReminderScheduler extends ReminderScheduler {
+  listReminders: () => Reminder[];
+  /** Taps a reminder. Before the app listens, this is the tap that starts it. */
   emitTap: (taskId: string) => void;
 }
 
@@ -14,10 +16,12 @@ export function createFakeReminderScheduler(): FakeReminderScheduler {
   const taps = createEmitter<string>({isBuffered: true});
 
   return {
+    setChannelName: () => Promise.resolve(),
     scheduleReminder: async reminder =>
       void reminders.set(reminder.id, reminder),
     cancelReminder: async reminderId => void reminders.delete(reminderId),
-    listReminders: async () => [...reminders.values()],
+    listPendingReminderIds: async () => [...reminders.keys()],
+    listReminders: () => [...reminders.values()],
     onTap: taps.subscribe,
     emitTap: taps.emit,
   };

@@ -1,13 +1,12 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
-  useEffect,
-  useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -17,19 +16,29 @@ import {Easing} from 'react-native-reanimated';
 import {useUnistyles} from 'react-native-unistyles';
 import {useBackButton} from '../hooks/useBackButton';
 import {useContentInsets} from '../hooks/useContentInsets';
+import {useSheetPresentation} from '../hooks/useSheetPresentation';
 import {styles} from '../styles/Sheet.styles';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {SheetScrollView} from './SheetScrollView';
 
 const SLIDE_TIMING = {duration: 320, easing: Easing.out(Easing.cubic)};
+const HANDLE_STYLE = {height: 24};
 
 export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
   children: ReactNode;
-  /** The parent closes the sheet by no longer rendering it. */
-  onClose: () => void;
+  /** Stands between the title and the close button. */
+  headerAccessory?: ReactNode;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * The parent closes the sheet by no longer rendering it. To ask the user first, it returns a
+   * promise: a swiped-away sheet that is still rendered when that resolves opens again.
+   */
+  onClose: () => unknown;
 }
 
 function SheetBackdrop({
@@ -49,21 +58,35 @@ function SheetBackdrop({
   );
 }
 
-/** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({title, children, onClose}: SheetProps): ReactElement {
+function PresentedSheet({
+  title,
+  children,
+  headerAccessory,
+  footer,
+  onClose,
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {theme} = useUnistyles();
   const insets = useContentInsets();
-  const modal = useRef<BottomSheetModal>(null);
+  const {modalRef, handleDismiss} = useSheetPresentation(onClose);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
 
-  useEffect(() => modal.current?.present(), []);
   useBackButton(onClose);
 
   return (
     <BottomSheetModal
-      ref={modal}
+      ref={modalRef}
       accessible={false}
+      // The library's own sizing measures only the scrolling content, and its footer covers that.
+      enableDynamicSizing={false}
+      snapPoints={[
+        Math.ceil(HANDLE_STYLE.height + contentHeight + footerHeight),
+      ]}
       topInset={insets.top}
+      stackBehavior="push"
+      // An edge-to-edge window is not resized for the keyboard, so the sheet has to move itself.
+      android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE_TIMING}
       backdropComponent={SheetBackdrop}
@@ -71,20 +94,24 @@ export function Sheet({title, children, onClose}: SheetProps): ReactElement {
         borderRadius: theme.radii.sheet,
         backgroundColor: theme.colors.surface,
       }}
+      handleStyle={HANDLE_STYLE}
       handleIndicatorStyle={{
         width: 40,
         backgroundColor: theme.colors.borderControl,
       }}
-      onDismiss={onClose}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={styles.content(insets.bottom)}>
+      onDismiss={handleDismiss}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}>
+        <SheetScrollView onContentHeightChange={setContentHeight}>
           <View style={styles.header}>
             <AppText variant="title" role="heading" style={styles.title}>
               {title}
             </AppText>
+            {headerAccessory}
             <IconButton
               icon="close"
               label={t('common.close')}
@@ -93,8 +120,20 @@ export function Sheet({title, children, onClose}: SheetProps): ReactElement {
             />
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
+        </SheetScrollView>
+        <View
+          onLayout={({nativeEvent}) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+          style={styles.footer(Boolean(footer), insets.bottom)}>
+          {footer}
         </View>
-      </BottomSheetScrollView>
+      </View>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that is open for as long as it is rendered and its screen is focused. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }

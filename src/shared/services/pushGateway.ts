@@ -1,4 +1,4 @@
-import type {PushPlatform} from '@zuckerl/contracts';
+import type {PushPlatform, PushTarget} from '@zuckerl/contracts';
 import type {Unsubscribe} from './subscription';
 
 export interface PushMessage {
@@ -9,8 +9,13 @@ export interface PushMessage {
 
 export interface PushGateway {
   platform: PushPlatform;
+  /** Creates or renames Android's notification channels. */
+  setChannelNames: (
+    names: Record<PushTarget['collectionName'], string>,
+  ) => Promise<void>;
   /** Resolves to the native device token. */
   register: () => Promise<string>;
+  /** May also report an unchanged token after `register`, so `listener` must not call that. */
   onTokenRefresh: (listener: (token: string) => void) => Unsubscribe;
   /** Reports a push that arrives while the app is in the foreground. */
   onReceive: (listener: (push: PushMessage) => void) => Unsubscribe;

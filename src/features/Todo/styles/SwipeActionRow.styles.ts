@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  background: {flex: 1},
+  action: (isLeading: boolean, isRounded: boolean) => ({
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: isLeading ? 'flex-start' : 'flex-end',
+    gap: 6,
+    paddingHorizontal: theme.spacing.l,
+    borderRadius: isRounded ? theme.radii.card : 0,
+    backgroundColor: isLeading ? theme.colors.success : theme.colors.danger,
+  }),
+}));
