@@ -1,18 +1,11 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {object} from 'yup';
-
-export const savedOffersSlice = createSlice({
-  name: 'savedOffers',
-  initialState: {},
-  reducers: {},
-});
-export const savedOffersStorageFormat = {
-  key: 'savedOffers',
-  version: 1,
-  schema: object(),
-};
-export const useSavedOfferCount = (): number => 0;
-export const OffersScreen = (): null => null;
-export const OfferDetailScreen = (): null => null;
-export const OfferBranchesScreen = (): null => null;
-export const SavedOffersScreen = (): null => null;
+export {NewOfferCarousel} from './components/NewOfferCarousel';
+export {useNewOffers} from './hooks/useOfferList';
+export {useSavedOfferCount} from './hooks/useSavedOffers';
+export {
+  savedOffersSlice,
+  savedOffersStorageFormat,
+} from './reducers/savedOffersSlice';
+export {OfferBranchesScreen} from './screens/OfferBranchesScreen';
+export {OfferDetailScreen} from './screens/OfferDetailScreen';
+export {OffersScreen} from './screens/OffersScreen';
+export {SavedOffersScreen} from './screens/SavedOffersScreen';

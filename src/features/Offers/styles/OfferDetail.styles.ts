@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  longDiscount: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    paddingHorizontal: theme.spacing.l,
+    paddingVertical: 10,
+    borderRadius: theme.radii.thumbnail,
+    backgroundColor: theme.colors.accent,
+  },
+  heading: {gap: 2},
+  partnerRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: theme.spacing.s,
+  },
+  partnerRowItem: {maxWidth: '100%'},
+  rowText: {flex: 1},
+  codeBox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.m,
+    paddingHorizontal: theme.spacing.cardPadding,
+    paddingVertical: theme.spacing.m,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: theme.colors.primaryText,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.primaryContainer,
+  },
+  code: {fontSize: 22, lineHeight: 30, letterSpacing: 1.5},
+  branchRow: (hasDivider: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.m,
+    paddingVertical: 9,
+    borderTopWidth: hasDivider ? 1 : 0,
+    borderTopColor: theme.colors.divider,
+  }),
+  allBranchesRow: {
+    flexDirection: 'row',
+    paddingVertical: 14,
+    marginBottom: -theme.spacing.s,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.divider,
+  },
+}));

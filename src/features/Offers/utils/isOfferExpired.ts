@@ -1,0 +1,6 @@
+export function isOfferExpired(
+  {expiresAt}: {expiresAt: string},
+  currentTime: number,
+): boolean {
+  return Date.parse(expiresAt) <= currentTime;
+}
