@@ -1,15 +1,8 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {object} from 'yup';
-
-export const issuedCodesSlice = createSlice({
-  name: 'issuedCodes',
-  initialState: {},
-  reducers: {},
-});
-export const issuedCodesStorageFormat = {
-  key: 'issuedCodes',
-  version: 1,
-  schema: object(),
-};
-export const RedemptionScreen = (): null => null;
-export const MyRedemptionsScreen = (): null => null;
+export {ActiveCodeBanner} from './components/ActiveCodeBanner';
+export {RedeemActions} from './components/RedeemActions';
+export {
+  issuedCodesSlice,
+  issuedCodesStorageFormat,
+} from './reducers/issuedCodesSlice';
+export {MyRedemptionsScreen} from './screens/MyRedemptionsScreen';
+export {RedemptionScreen} from './screens/RedemptionScreen';

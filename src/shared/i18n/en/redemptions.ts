@@ -1,1 +1,56 @@
-export const redemptions = {};
+export const redemptions = {
+  redeem: 'Redeem',
+  alreadyRedeemed: 'Already redeemed',
+  offerEnded: 'Offer ended',
+  showCode: 'Show code',
+  hints: {
+    lifetime: 'Valid for 10 minutes. Not scanned? Get a new code.',
+    replacement: 'If your code expires unscanned, you can get a new one.',
+    offline: 'You need a connection to get a code.',
+  },
+  errors: {
+    alreadyRedeemed: 'You have already redeemed this offer.',
+    closed: 'This offer has ended.',
+  },
+  status: {active: 'Active', used: 'Redeemed', expired: 'Expired'},
+  ticket: {
+    title: 'Your code',
+    guest: 'Your codes belong to your account.',
+    notFoundTitle: 'Code not found',
+    notFoundDescription:
+      'This code doesn’t exist, or it belongs to another account.',
+    qrCode: 'QR code',
+    spelledCode: 'Code {{characters}}',
+    instruction: 'Show this code at the counter',
+    validity: 'It’s valid once it has been scanned.',
+    expiresIn: 'Expires in',
+    minutesLeft: 'Expires in {{minutes}} minutes',
+    lastMinute: 'Expires in less than a minute',
+    live: 'Live · {{date}}',
+    currentTime: 'Current time {{time}}',
+    offlineNote: 'This code stays visible offline',
+    scanned: 'Your code was scanned. Enjoy!',
+    scannedAt: 'Scanned at',
+    date: 'Date',
+    saved: 'Saved to My redemptions',
+    expiredTitle: 'Code expired',
+    expiredDescription: 'It wasn’t scanned within 10 minutes.',
+    expiredUnconfirmed: 'Once you’re online, you’ll see if it was scanned.',
+    expiredAt: 'Expired at',
+    notCounted: 'Unscanned codes don’t count',
+    newCode: 'Get a new code',
+    showNewCode: 'Show new code',
+  },
+  banner: {
+    title: 'Your code is ready',
+    label: 'Show your code for {{partnerName}}',
+  },
+  list: {
+    title: 'My redemptions',
+    guest: 'Your codes and redeemed coupons are kept in your account.',
+    emptyTitle: 'Nothing redeemed yet',
+    emptyDescription:
+      'Pick a deal, tap Redeem and show the code at the counter.',
+    browseOffers: 'Browse offers',
+  },
+};
