@@ -1,3 +1,3 @@
-export const SignInScreen = (): null => null;
-export const PasskeysScreen = (): null => null;
-export const VerificationNotice = (): null => null;
+export {VerificationNotice} from './components/VerificationNotice';
+export {PasskeysScreen} from './screens/PasskeysScreen';
+export {SignInScreen} from './screens/SignInScreen';

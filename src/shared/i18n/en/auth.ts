@@ -1,1 +1,129 @@
-export const auth = {};
+export const auth = {
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  newPasswordPlaceholder: 'At least {{limit}} characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  phone: 'Mobile number',
+  phonePlaceholder: '0664 123 45 67',
+  forgotPassword: 'Forgot password?',
+  or: 'or',
+  useEmailCode: 'Email me a code',
+  usePhoneCode: 'Text me a code',
+  usePasskey: 'Use a passkey',
+  newUser: 'New to Zuckerl?',
+  createAccount: 'Create account',
+  backToSignIn: 'Back to sign-in',
+  steps: {
+    password: {
+      title: 'Sign in',
+      subtitle: 'to redeem coupons, enter contests and vote.',
+    },
+    accountCreation: {
+      title: 'Join Zuckerl',
+      subtitle: 'Your account is free, and so are all coupons.',
+    },
+    passwordReset: {
+      title: 'Reset password',
+      subtitle: 'We’ll email you a link to choose a new one.',
+    },
+    email: {
+      title: 'Code by email',
+      subtitle: 'No password needed, even if you’re new here.',
+    },
+    phone: {
+      title: 'Code by text',
+      subtitle: 'Works with every Austrian mobile number.',
+    },
+    codeEntry: {
+      title: 'Enter your code',
+      subtitle: 'It’s valid for 10 minutes.',
+    },
+  },
+  legal: {
+    notice: 'By creating an account you accept our terms.',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+  },
+  passwordReset: {
+    send: 'Send link',
+    sentTitle: 'Check your inbox',
+    sent: 'If there’s an account for {{email}}, a link is on its way.',
+  },
+  code: {
+    send: 'Send code',
+    label: '6-digit code',
+    sentTo: 'We sent a 6-digit code to',
+    resend: 'Send a new code',
+    resendIn: 'New code available in {{countdown}}',
+    resent: 'A new code is on its way.',
+    passwordRemovedTitle: 'Your password was removed',
+    passwordRemoved:
+      'Your address had never been confirmed, so we removed the account’s password to keep it safe. You can keep signing in with a code, or set a new password.',
+    setPassword: 'Set new password',
+    notNow: 'Not now',
+    passwordLinkSent: 'We’ve emailed you a link to set your password.',
+  },
+  verification: {
+    title: 'Confirm your email address',
+    message: 'Open the link in our email to {{email}}.',
+    resend: 'Send email again',
+    sending: 'Sending…',
+    sent: 'We’ve sent you an email to confirm your address.',
+    notSent:
+      'Your account is ready, but our email didn’t go out. Send it again from your profile.',
+  },
+  passkeys: {
+    title: 'Passkeys',
+    guest: 'Passkeys belong to your account.',
+    emptyTitle: 'Skip the password',
+    emptyDescription:
+      'With a passkey you sign in with your face, fingerprint or screen lock.',
+    add: 'Add a passkey',
+    added: 'Passkey added.',
+    createdAt: 'Added {{date}}',
+    lastUsedAt: 'Last used {{date}}',
+    neverUsed: 'Not used yet',
+    remove: 'Remove',
+    removeLabel: 'Remove passkey {{name}}',
+    removeTitle: 'Remove this passkey?',
+    removeMessage: 'You won’t be able to sign in with “{{name}}” any more.',
+    removed: 'Passkey removed.',
+    unsupported: 'This phone doesn’t support passkeys.',
+    unavailable: 'Passkeys aren’t available right now.',
+    offline: 'You need a connection to add a passkey.',
+  },
+  authFailures: {
+    'wrong-credentials': 'Email or password is wrong.',
+    'invalid-email': 'Enter a valid email address.',
+    'email-in-use': 'This address already has an account. Sign in instead.',
+    'weak-password':
+      'This password is too easy to guess. Choose a stronger one.',
+    'account-disabled': 'This account has been disabled.',
+    'rate-limited': 'Too many attempts. Please try again later.',
+    offline: 'No connection. Check your network and try again.',
+    timeout: 'This is taking too long. Check your network and try again.',
+    unknown: 'Something went wrong. Please try again.',
+  },
+  passkeyFailures: {
+    'no-credential':
+      'There’s no Zuckerl passkey on this phone. Sign in another way, then add one in your profile.',
+    'already-registered': 'This phone already has a passkey for your account.',
+    unknown:
+      'Your phone couldn’t use a passkey. Check that it has a screen lock and try again.',
+  },
+  refusals: {
+    invalidCode: 'That code isn’t right. Check it or request a new one.',
+    codeExpired: 'This code has expired. Request a new one.',
+    attemptsExhausted: 'Too many wrong attempts. Request a new code.',
+    retryInMinutes: 'Too many attempts. Try again in {{minutes}} min.',
+    retryInHours: 'Too many attempts. Try again in {{hours}} hours.',
+    deliveryFailed: 'We couldn’t send the code. Please try again.',
+    notConfigured: 'This way of signing in isn’t available right now.',
+    invalidPhone: 'Enter an Austrian mobile number.',
+    invalidPasskey:
+      'This passkey wasn’t accepted. It may have been removed from your account.',
+    notVerified: 'Confirm your email address first.',
+  },
+};
