@@ -8,8 +8,8 @@ import {
 
 export const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Leaves room for multi-byte characters under 1 MB. Android cannot read a value above 2 MB. */
-const MAX_CHARACTER_COUNT = 800_000;
+/** Android's AsyncStorage cannot read a value above 2 MB, and holds 6 MB in all. */
+const MAX_BYTE_COUNT = 950_000;
 const MAX_PAGE_COUNT = 3;
 const FILTER_FIELDS = ['category', 'kind', 'type', 'region', 'topics'];
 
@@ -108,7 +108,7 @@ export function selectPersistedQueries(
 ): DehydratedQuery[] {
   const selectedQueries: DehydratedQuery[] = [];
   const countsByGroup = new Map<string, number>();
-  let characterCount = 0;
+  let byteCount = 0;
 
   for (const query of queries
     .filter(candidate => isPersistable(candidate, currentTime))
@@ -119,11 +119,13 @@ export function selectPersistedQueries(
       continue;
     }
     const storedQuery = prepareForStorage(query);
-    const queryLength = JSON.stringify(storedQuery).length;
-    if (characterCount + queryLength <= MAX_CHARACTER_COUNT) {
+    const queryByteCount = new TextEncoder().encode(
+      JSON.stringify(storedQuery),
+    ).length;
+    if (byteCount + queryByteCount <= MAX_BYTE_COUNT) {
       selectedQueries.push(storedQuery);
       countsByGroup.set(groupName, groupCount + 1);
-      characterCount += queryLength;
+      byteCount += queryByteCount;
     }
   }
   return selectedQueries;

@@ -20,6 +20,8 @@ export interface PhoneNetwork {
     target: CallableName | 'auth' | 'all',
     fault: NetworkFault | null,
   ) => void;
+  /** Answers a callable with `result`, for a state that the shared emulator project cannot be in. */
+  setResponse: (name: CallableName, result: unknown) => void;
   onConnectivityChange: (
     listener: (isConnected: boolean) => void,
   ) => Unsubscribe;
@@ -55,6 +57,7 @@ async function sendWithFault(
 export function installPhoneNetwork(): PhoneNetwork {
   const calls: PhoneNetwork['calls'] = [];
   const faults = new Map<string, NetworkFault | null>();
+  const results = new Map<string, unknown>();
   const connectivityChanges = createEmitter<boolean>();
   let isConnected = true;
 
@@ -75,8 +78,10 @@ export function installPhoneNetwork(): PhoneNetwork {
     const fault = isConnected
       ? (faults.get(target) ?? faults.get('all'))
       : 'no-network';
-    return sendWithFault(fault, () =>
-      nodeFetch(url.replace(PHONE_HOST, LOOPBACK_HOST), options),
+    return sendWithFault(fault, async () =>
+      results.has(target)
+        ? Response.json({result: results.get(target)})
+        : nodeFetch(url.replace(PHONE_HOST, LOOPBACK_HOST), options),
     );
   };
 
@@ -87,6 +92,7 @@ export function installPhoneNetwork(): PhoneNetwork {
       connectivityChanges.emit(newValue);
     },
     setFault: (target, fault) => void faults.set(target, fault),
+    setResponse: (name, result) => void results.set(name, result),
     onConnectivityChange(listener) {
       listener(isConnected);
       return connectivityChanges.subscribe(listener);

@@ -11,16 +11,20 @@ export function BirthYearSheet({onClose}: {onClose: () => void}): ReactElement {
   const {fieldProps, isSaving, submitForm} = useBirthYearForm(onClose);
 
   return (
-    <Sheet title={t('common.birthYear.title')} onClose={onClose}>
+    <Sheet
+      title={t('common.birthYear.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isSaving}
+          onPress={submitForm}
+        />
+      }
+      onClose={onClose}>
       <AppText color="textSecondary">
         {t('common.birthYear.explanation')}
       </AppText>
       <TextField {...fieldProps} />
-      <Button
-        label={t('common.save')}
-        isLoading={isSaving}
-        onPress={submitForm}
-      />
     </Sheet>
   );
 }

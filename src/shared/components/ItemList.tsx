@@ -19,6 +19,7 @@ interface ItemListProps<Item> extends Pick<
   | 'refreshControl'
   | 'onEndReached'
   | 'estimatedItemSize'
+  | 'scrollEnabled'
 > {
   items: Item[];
   /** Rows render again when its identity changes. */

@@ -108,7 +108,12 @@ export function TextField({
           errorMessage || isFocused ? 2 : 1,
         )}>
         {isInSheet ? (
-          <SheetTextInput {...inputProps} />
+          // Uncontrolled: the sheet's portal delivers `value` one commit late, which moves the cursor.
+          <SheetTextInput
+            {...inputProps}
+            value={undefined}
+            defaultValue={inputProps.value}
+          />
         ) : (
           <TextInput ref={ref} {...inputProps} />
         )}

@@ -57,6 +57,8 @@ export function useSavePreferences(): (
       if (isSameSession) {
         store.dispatch(updatePreferences(previousValues));
         showSnackbar(t('common.errors.preferenceNotSaved'));
+        // The server may have committed before its response was lost.
+        void queryClient.invalidateQueries({queryKey: profileQuery.queryKey});
       }
       return false;
     }

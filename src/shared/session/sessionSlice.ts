@@ -28,3 +28,4 @@ export const sessionStorageFormat: StorageFormat = {
 
 export const {setSessionUser, endSession} = sessionSlice.actions;
 export const {selectSessionUser} = sessionSlice.selectors;
+export type StateWithSession = Parameters<typeof selectSessionUser>[0];

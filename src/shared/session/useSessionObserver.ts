@@ -3,13 +3,18 @@ import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 import {getQueryOwnerId} from '../api/queryKeys';
 import {useServices} from '../services/appServices';
-import {endSession, selectSessionUser, setSessionUser} from './sessionSlice';
+import {
+  endSession,
+  selectSessionUser,
+  setSessionUser,
+  type StateWithSession,
+} from './sessionSlice';
 import {useSession} from './useSession';
 
 /** Mirrors the `AuthGateway`'s user into the store, and removes other users' data. */
 export function useSessionObserver(): void {
   const {authGateway} = useServices();
-  const store = useStore<Parameters<typeof selectSessionUser>[0]>();
+  const store = useStore<StateWithSession>();
   const queryClient = useQueryClient();
   const {userId} = useSession();
 

@@ -28,7 +28,10 @@ export function TopicSheet({onClose}: {onClose: () => void}): ReactElement {
   }
 
   return (
-    <Sheet title={t('profile.topics')} onClose={onClose}>
+    <Sheet
+      title={t('profile.topics')}
+      footer={<Button label={t('common.save')} onPress={saveTopics} />}
+      onClose={onClose}>
       <AppText color="textSecondary">{t('profile.topicsDescription')}</AppText>
       <View>
         {TREND_TOPICS.map(topic => (
@@ -41,7 +44,6 @@ export function TopicSheet({onClose}: {onClose: () => void}): ReactElement {
           />
         ))}
       </View>
-      <Button label={t('common.save')} onPress={saveTopics} />
     </Sheet>
   );
 }

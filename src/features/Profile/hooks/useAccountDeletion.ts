@@ -1,11 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import {getErrorReason} from '@zuckerl/contracts';
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 import {describeApiError} from '@/shared/api/describeApiError';
 import {useAppNavigation} from '@/shared/routes/useAppNavigation';
 import {useServices} from '@/shared/services/appServices';
+import {
+  selectSessionUser,
+  type StateWithSession,
+} from '@/shared/session/sessionSlice';
 import {clearLocalData} from '@/shared/storage/clearLocalData';
 
 interface AccountDeletion {
@@ -18,22 +21,21 @@ export function useAccountDeletion(
   shouldClearLocalData: boolean,
 ): AccountDeletion {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
+  const store = useStore<StateWithSession>();
   const navigation = useAppNavigation();
   const {apiClient, authGateway, requestConfirmation, showSnackbar} =
     useServices();
-  const hasUnansweredAttempt = useRef(false);
 
   async function deleteAccount(): Promise<void> {
     try {
       await apiClient.call('deleteAccount', {});
     } catch (error) {
-      const reason = getErrorReason(error);
-      // After a lost response the account is already gone, so the retry is refused.
-      const isAlreadyDeleted =
-        reason === 'unauthenticated' && hasUnansweredAttempt.current;
-      hasUnansweredAttempt.current ||= reason === 'offline';
-      if (!isAlreadyDeleted) {
+      // If only the response was lost, the account is gone and the refresh ends the session.
+      await Promise.allSettled([authGateway.refreshUser()]);
+      if (
+        selectSessionUser(store.getState()) ||
+        getErrorReason(error) === 'unauthenticated'
+      ) {
         throw error;
       }
     }
@@ -43,7 +45,7 @@ export function useAccountDeletion(
     mutationFn: deleteAccount,
     async onSuccess() {
       if (shouldClearLocalData) {
-        dispatch(clearLocalData());
+        store.dispatch(clearLocalData());
       }
       navigation.popTo('MainTabs');
       await authGateway.signOut();
