@@ -1,3 +1,3 @@
-export const CareerScreen = (): null => null;
-export const CareerTipDetailScreen = (): null => null;
-export const JobDetailScreen = (): null => null;
+export {CareerScreen} from './screens/CareerScreen';
+export {CareerTipDetailScreen} from './screens/CareerTipDetailScreen';
+export {JobDetailScreen} from './screens/JobDetailScreen';

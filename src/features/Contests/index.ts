@@ -1,3 +1,5 @@
-export const ContestsScreen = (): null => null;
-export const ContestDetailScreen = (): null => null;
-export const MyEntriesScreen = (): null => null;
+export {OpenContestCarousel} from './components/OpenContestCarousel';
+export {useOpenContests} from './hooks/useContests';
+export {ContestDetailScreen} from './screens/ContestDetailScreen';
+export {ContestsScreen} from './screens/ContestsScreen';
+export {MyEntriesScreen} from './screens/MyEntriesScreen';

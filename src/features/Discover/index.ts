@@ -1,1 +1,1 @@
-export const DiscoverScreen = (): null => null;
+export {DiscoverScreen} from './screens/DiscoverScreen';

@@ -1,2 +1,2 @@
-export const EducationScreen = (): null => null;
-export const ProgrammeDetailScreen = (): null => null;
+export {EducationScreen} from './screens/EducationScreen';
+export {ProgrammeDetailScreen} from './screens/ProgrammeDetailScreen';

@@ -1,1 +1,2 @@
-export const PollsScreen = (): null => null;
+export {CurrentPoll} from './components/CurrentPoll';
+export {PollsScreen} from './screens/PollsScreen';

@@ -1,1 +1,2 @@
-export const TrendsScreen = (): null => null;
+export {LatestTrends} from './components/LatestTrends';
+export {TrendsScreen} from './screens/TrendsScreen';

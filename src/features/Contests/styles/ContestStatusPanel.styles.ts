@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  panel: (isSuccess: boolean) => ({
+    flexDirection: 'row',
+    gap: theme.spacing.m,
+    padding: theme.spacing.cardPadding,
+    borderRadius: theme.radii.card,
+    backgroundColor: isSuccess
+      ? theme.colors.successContainer
+      : theme.colors.primaryContainer,
+  }),
+  text: {flex: 1, gap: 2},
+}));

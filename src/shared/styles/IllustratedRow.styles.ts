@@ -1,0 +1,6 @@
+import {StyleSheet} from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  row: {flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs},
+  text: {flex: 1, paddingLeft: theme.spacing.s},
+}));
