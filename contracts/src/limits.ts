@@ -8,6 +8,7 @@ export const LIMITS = {
   longTextLength: 20_000,
   urlLength: 2_000,
   emailLength: 254,
+  minPasswordLength: 8,
   branchCount: 2_000,
   cityIdCount: 500,
   savedOfferCount: 200,
