@@ -1,9 +1,15 @@
 import type {ReactElement} from 'react';
-import {PageHeader} from '../../shared/components/PageHeader';
-import {useMessages} from '../../shared/i18n/useMessages';
+import {Route, Routes} from 'react-router-dom';
+import {CampaignListPage} from './CampaignListPage';
+import {CampaignPage} from './CampaignPage';
+import {PushFormPage} from './PushFormPage';
 
 export default function PushRoutes(): ReactElement {
-  const translate = useMessages();
-
-  return <PageHeader title={translate('pushes.title')} />;
+  return (
+    <Routes>
+      <Route index element={<CampaignListPage />} />
+      <Route path="create" element={<PushFormPage />} />
+      <Route path=":campaignId" element={<CampaignPage />} />
+    </Routes>
+  );
 }
