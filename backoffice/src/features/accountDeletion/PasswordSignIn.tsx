@@ -1,0 +1,66 @@
+import {useMutation} from '@tanstack/react-query';
+import {emailField} from '@zuckerl/contracts';
+import {signInWithEmailAndPassword} from 'firebase/auth';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {object, string, type InferType} from 'yup';
+import {useFirebaseAuth} from '../../shared/api/servicesContext';
+import {ErrorAlert} from '../../shared/components/ErrorAlert';
+import {FormTextField} from '../../shared/forms/FormTextField';
+import {PublicForm} from '../../shared/forms/PublicForm';
+import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
+import {useMessages} from '../../shared/i18n/useMessages';
+import {signInTemporarily, type VerifiedAccount} from './verifiedAccount';
+
+const credentialsSchema = object({
+  email: emailField.required(),
+  password: string().required(),
+});
+
+type Credentials = InferType<typeof credentialsSchema>;
+
+export function PasswordSignIn({
+  onSignIn,
+}: {
+  onSignIn: (account: VerifiedAccount) => void;
+}): ReactElement {
+  const translate = useMessages();
+  const auth = useFirebaseAuth();
+  const form = useForm<Credentials>({
+    defaultValues: {email: '', password: ''},
+    resolver: useSchemaResolver(credentialsSchema),
+  });
+  const {
+    mutate: signIn,
+    error,
+    isPending,
+  } = useMutation({
+    mutationFn: ({email, password}: Credentials) =>
+      signInTemporarily(auth, () =>
+        signInWithEmailAndPassword(auth, email.trim(), password),
+      ),
+    onSuccess: account => onSignIn(account),
+  });
+
+  return (
+    <PublicForm
+      form={form}
+      submitLabel={translate('accountDeletion.continue')}
+      isPending={isPending}
+      onSubmit={signIn}>
+      <FormTextField
+        name="email"
+        type="email"
+        autoComplete="username"
+        label={translate('common.email')}
+      />
+      <FormTextField
+        name="password"
+        type="password"
+        autoComplete="current-password"
+        label={translate('common.password')}
+      />
+      <ErrorAlert error={error} />
+    </PublicForm>
+  );
+}
