@@ -42,6 +42,8 @@ async function createSubscriber(
       pushCityOffers: true,
       pushContests: false,
       pushToken: 'device-token',
+      pushPlatform: 'ios',
+      birthYear: null,
       ...overrides,
     });
   return user;
@@ -91,7 +93,7 @@ describe('an offer in early access', () => {
   it.each([
     ['in another city', {cityId: 'linz'}],
     ['with city offers switched off', {pushCityOffers: false}],
-    ['without a push token', {pushToken: undefined}],
+    ['without a push token', {pushToken: null}],
   ])('is hidden from a user %s', async (_description, profile) => {
     const backend = createTestBackend();
     await createPushedOffer(backend);

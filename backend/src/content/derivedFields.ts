@@ -21,7 +21,7 @@ type FieldDeriver<Name extends ContentCollectionName> = (
 ) => Promise<Partial<ContentRecords[Name]>> | Partial<ContentRecords[Name]>;
 
 /** Gives a new id to each item that has none or repeats an earlier one. */
-export function assignItemIds<Item extends {id?: string}>(
+function assignItemIds<Item extends {id?: string}>(
   items: Item[],
 ): (Item & {id: string})[] {
   const usedIds = new Set<string>();
