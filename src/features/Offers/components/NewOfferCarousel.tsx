@@ -7,13 +7,13 @@ import {AppText} from '@/shared/components/AppText';
 import {Card} from '@/shared/components/Card';
 import {IllustrationScene} from '@/shared/components/IllustrationScene';
 import {ListSkeleton} from '@/shared/components/ListSkeleton';
+import {SnapCarousel} from '@/shared/components/SnapCarousel';
 import type {StatusMessageProps} from '@/shared/components/StatusMessage';
 import {TextButton} from '@/shared/components/TextButton';
 import {useEmptyCityMessage} from '../hooks/useEmptyCityMessage';
 import {useUserCoordinates} from '../hooks/useUserCoordinates';
-import {styles} from '../styles/Carousel.styles';
+import {styles} from '../styles/NewOfferCarousel.styles';
 import {OfferCard} from './OfferCard';
-import {SnapCarousel} from './SnapCarousel';
 
 const MAX_CARD_COUNT = 10;
 const MAX_CARD_WIDTH = 304;

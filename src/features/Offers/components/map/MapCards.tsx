@@ -2,12 +2,12 @@ import type {ClusterMarker, Coordinates, PinMarker} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {QueryStateView} from '@/shared/components/QueryStateView';
+import {SnapCarousel} from '@/shared/components/SnapCarousel';
 import {lightTheme} from '@/shared/styles/themes';
 import {useOffer} from '../../hooks/useOffer';
 import type {OfferFilters} from '../../hooks/useOfferFilters';
 import {useOfferList} from '../../hooks/useOfferList';
 import {styles} from '../../styles/OfferMap.styles';
-import {SnapCarousel} from '../SnapCarousel';
 import {MapOfferCard} from './MapOfferCard';
 
 /** Narrows the cards of a cluster, so that the edge of the next one is visible. */

@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native-unistyles';
 
-const CARD_HEIGHT = 258;
 const SHADOW_MARGIN = 12;
 
 export const styles = StyleSheet.create(theme => ({
@@ -14,13 +13,4 @@ export const styles = StyleSheet.create(theme => ({
     width,
     marginHorizontal: theme.spacing.cardGap / 2,
   }),
-  skeleton: {minHeight: CARD_HEIGHT},
-  message: {
-    minHeight: CARD_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: theme.spacing.s,
-    marginHorizontal: theme.spacing.screenPadding,
-    padding: theme.spacing.xl,
-  },
 }));

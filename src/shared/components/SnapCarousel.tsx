@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
-import {lightTheme} from '@/shared/styles/themes';
-import {styles} from '../styles/Carousel.styles';
+import {styles} from '../styles/SnapCarousel.styles';
+import {lightTheme} from '../styles/themes';
 
 interface SnapCarouselProps<Item> {
   items: Item[];
