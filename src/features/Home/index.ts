@@ -1,1 +1,1 @@
-export const HomeScreen = (): null => null;
+export {HomeScreen} from './screens/HomeScreen';

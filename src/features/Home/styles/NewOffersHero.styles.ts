@@ -4,17 +4,18 @@ import {StyleSheet} from 'react-native-unistyles';
 const CAROUSEL_OVERLAP = 128;
 
 export const styles = StyleSheet.create(theme => ({
-  header: {gap: theme.spacing.m, paddingBottom: CAROUSEL_OVERLAP + 6},
+  header: {
+    gap: theme.spacing.m,
+    paddingBottom: CAROUSEL_OVERLAP + theme.spacing.m,
+  },
   topRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: theme.spacing.m,
   },
-  // The minimum height keeps the next section off the header when the carousel shows a short notice.
   carousel: {
-    minHeight: CAROUSEL_OVERLAP,
     marginTop: -CAROUSEL_OVERLAP,
-    marginBottom: theme.spacing.m,
+    marginBottom: theme.spacing.sectionGap,
   },
 }));
