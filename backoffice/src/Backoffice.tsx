@@ -1,7 +1,9 @@
+import {CssBaseline} from '@mui/material';
 import {CONTENT_COLLECTION_NAMES} from '@zuckerl/contracts';
 import {lazy, Suspense, type PropsWithChildren, type ReactElement} from 'react';
 import {
-  Admin,
+  AdminContext,
+  CoreAdminUI,
   CustomRoutes,
   localStorageStore,
   Notification,
@@ -24,7 +26,7 @@ import {ImportPage} from './features/imports';
 import {PushRoutes} from './features/pushes';
 import {ScannerPage} from './features/scanner';
 import {SetPasswordPage, StaffPage} from './features/staff';
-import {i18nProvider} from './i18n/i18nProvider';
+import {LanguageProvider} from './i18n/LanguageProvider';
 import {CrashPage} from './layout/CrashPage';
 import {NotFoundPage} from './layout/NotFoundPage';
 import {PageSpinner} from './shared/components/PageSpinner';
@@ -42,19 +44,30 @@ type BackofficeProps = Pick<
 
 export function Backoffice(providers: BackofficeProps): ReactElement {
   return (
-    <Admin
+    <AdminContext
       {...providers}
-      disableTelemetry
-      i18nProvider={i18nProvider}
       store={preferenceStore}
       theme={lightTheme}
-      darkTheme={darkTheme}
+      darkTheme={darkTheme}>
+      <LanguageProvider>
+        <CssBaseline enableColorScheme />
+        <Pages />
+        {/* At the bottom, a notification would cover a form's save buttons. */}
+        <Notification anchorOrigin={{vertical: 'top', horizontal: 'center'}} />
+      </LanguageProvider>
+    </AdminContext>
+  );
+}
+
+function Pages(): ReactElement {
+  return (
+    <CoreAdminUI
+      disableTelemetry
       layout={GatedEditorLayout}
       loginPage={SignInPage}
       loading={PageSpinner}
       catchAll={NotFoundPage}
       error={CrashPage}
-      notification={TopNotification}
       dashboard={DashboardPage}>
       {CONTENT_COLLECTION_NAMES.map(name => (
         <Resource
@@ -91,7 +104,7 @@ export function Backoffice(providers: BackofficeProps): ReactElement {
           <Route path={SIGN_OUT_PATH} element={<SignOutRedirect />} />
         </Route>
       </CustomRoutes>
-    </Admin>
+    </CoreAdminUI>
   );
 }
 
@@ -102,12 +115,5 @@ function GatedEditorLayout({children}: PropsWithChildren): ReactElement {
         <EditorLayout>{children}</EditorLayout>
       </Suspense>
     </RoleGate>
-  );
-}
-
-/** At the default position, the bottom, a notification would cover a form's save buttons. */
-function TopNotification(): ReactElement {
-  return (
-    <Notification anchorOrigin={{vertical: 'top', horizontal: 'center'}} />
   );
 }

@@ -3,7 +3,7 @@ import polyglotI18nProvider from 'ra-i18n-polyglot';
 import reactAdminEnglish from 'ra-language-english';
 import {
   mergeTranslations,
-  resolveBrowserLocale,
+  type I18nProvider,
   type TranslationMessages,
 } from 'react-admin';
 import {accountDeletionMessages} from '../features/accountDeletion';
@@ -51,13 +51,14 @@ function getMessages(language: Language): TranslationMessages {
   );
 }
 
-function getLanguage(locale: string): Language {
-  return locale === 'de' ? 'de' : 'en';
+function createI18nProvider(language: Language): I18nProvider {
+  // react-admin passes notifications and field errors to translate, even translated ones.
+  return polyglotI18nProvider(() => getMessages(language), language, {
+    allowMissing: true,
+  });
 }
 
-export const i18nProvider = polyglotI18nProvider(
-  locale => getMessages(getLanguage(locale)),
-  getLanguage(resolveBrowserLocale()),
-  // react-admin translates notifications and field errors again, which may be translated already.
-  {allowMissing: true},
-);
+export const i18nProviders: Record<Language, I18nProvider> = {
+  de: createI18nProvider('de'),
+  en: createI18nProvider('en'),
+};

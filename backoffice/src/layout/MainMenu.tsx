@@ -79,10 +79,7 @@ export function MainMenu({onNavigate}: MainMenuProps): ReactElement {
       {MENU_GROUPS.map(({titleKey, pageNames}) => (
         <Box key={pageNames[0]} sx={{mb: 1.5}}>
           {titleKey && (
-            <Typography
-              variant="caption"
-              component="p"
-              sx={{px: 1.5, py: 0.5, opacity: 0.86}}>
+            <Typography variant="caption" component="p" sx={{px: 1.5, py: 0.5}}>
               {translate(titleKey)}
             </Typography>
           )}

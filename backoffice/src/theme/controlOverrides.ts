@@ -68,9 +68,11 @@ export function createControlOverrides(
           backgroundColor: brand.surface,
           fontSize: '1rem',
           '&.MuiInputBase-multiline': {padding: 0},
+          '&.Mui-disabled': {backgroundColor: brand.background},
         },
         input: {
           padding: '10.5px 14px',
+          '&::placeholder': {color: brand.textSecondary, opacity: 1},
           '&.MuiInputBase-inputAdornedStart': {paddingLeft: 0},
         },
         notchedOutline: {

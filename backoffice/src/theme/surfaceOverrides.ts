@@ -70,6 +70,7 @@ export function createSurfaceOverrides(
         },
       },
     },
+    MuiTableSortLabel: {styleOverrides: {root: {verticalAlign: 'baseline'}}},
     MuiLinearProgress: {
       styleOverrides: {
         root: {

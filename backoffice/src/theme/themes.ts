@@ -28,7 +28,7 @@ function createThemeOptions(mode: PaletteMode): ThemeOptions {
     typography,
     components: {
       MuiCssBaseline: {
-        styleOverrides: `${fontFaces} :root { color-scheme: ${mode}; }`,
+        styleOverrides: fontFaces,
       },
       ...createControlOverrides(brand),
       ...createSurfaceOverrides(brand),

@@ -2,17 +2,21 @@ import DarkModeOutlined from '@mui/icons-material/DarkModeOutlined';
 import LightModeOutlined from '@mui/icons-material/LightModeOutlined';
 import {IconButton, Stack, Tooltip} from '@mui/material';
 import type {ReactElement} from 'react';
-import {useLocaleState, useTheme} from 'react-admin';
-import {useMessages} from '../i18n/useMessages';
+import {useStoreContext, useTheme} from 'react-admin';
+import {
+  LANGUAGE_STORE_KEY,
+  useLanguage,
+  useMessages,
+} from '../i18n/useMessages';
 
 const BUTTON_SIZE = {width: 44, height: 44};
 
 /** Switches the language and the theme. The buttons inherit their colour. */
 export function PreferenceButtons(): ReactElement {
   const translate = useMessages();
-  const [locale, setLocale] = useLocaleState();
+  const store = useStoreContext();
   const [themeName, setThemeName] = useTheme();
-  const otherLocale = locale === 'de' ? 'en' : 'de';
+  const otherLanguage = useLanguage() === 'de' ? 'en' : 'de';
   const isDark = themeName === 'dark';
 
   return (
@@ -20,10 +24,10 @@ export function PreferenceButtons(): ReactElement {
       <Tooltip title={translate('common.switchLanguage')}>
         <IconButton
           color="inherit"
-          lang={otherLocale}
-          onClick={() => setLocale(otherLocale)}
+          lang={otherLanguage}
+          onClick={() => store.setItem(LANGUAGE_STORE_KEY, otherLanguage)}
           sx={{...BUTTON_SIZE, typography: 'subtitle2'}}>
-          {otherLocale.toUpperCase()}
+          {otherLanguage.toUpperCase()}
         </IconButton>
       </Tooltip>
       <Tooltip

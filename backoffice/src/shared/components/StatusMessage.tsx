@@ -26,6 +26,7 @@ export function StatusMessage({
         px: 2,
         py: 7,
         textAlign: 'center',
+        textWrap: 'balance',
       }}>
       <Box
         sx={({palette: {brand}}) => ({

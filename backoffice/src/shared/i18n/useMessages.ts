@@ -1,5 +1,8 @@
 import type {Language} from '@zuckerl/contracts';
-import {useLocaleState, useTranslate} from 'react-admin';
+import {useI18nProvider, useTranslate} from 'react-admin';
+
+/** The key of the chosen language in react-admin's store. */
+export const LANGUAGE_STORE_KEY = 'language';
 
 /** i18nProvider.ts adds the property `messages`, so that `shared` need not import the features. */
 export interface MessageRegistry {
@@ -28,6 +31,5 @@ export function useMessages(): Translate {
 }
 
 export function useLanguage(): Language {
-  const [locale] = useLocaleState();
-  return locale === 'en' ? 'en' : 'de';
+  return useI18nProvider().getLocale() === 'en' ? 'en' : 'de';
 }

@@ -1,6 +1,8 @@
+import {Typography} from '@mui/material';
 import {careerTipSchema, type CareerTip} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
+import {clampLines} from '../../../shared/components/clampLines';
 import {SectionCard} from '../../../shared/components/SectionCard';
 import {useMessages} from '../../../shared/i18n/useMessages';
 import {ContentField} from '../fields/ContentField';
@@ -8,7 +10,8 @@ import type {FormDefinition} from '../form/formDefinition';
 import {IllustratedCard} from '../preview/IllustratedCard';
 import lightBulbUrl from '../illustrations/light-bulb.webp';
 
-const LINE_MARKER_PATTERN = /^[#-] /gm;
+/** Matches the first line that is neither a heading nor a list item. */
+const INTRODUCTION_PATTERN = /^(?![#-] ).+/m;
 
 function CareerTipFields(): ReactElement {
   const translate = useMessages();
@@ -33,7 +36,11 @@ function CareerTipPreview(): ReactElement {
     <IllustratedCard
       illustrationUrl={lightBulbUrl}
       title={title}
-      caption={body?.replace(LINE_MARKER_PATTERN, '')}
+      footer={
+        <Typography color="textSecondary" sx={clampLines(2)}>
+          {body?.match(INTRODUCTION_PATTERN)?.[0]}
+        </Typography>
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
-import {Box, Card} from '@mui/material';
+import CardGiftcard from '@mui/icons-material/CardGiftcard';
+import {Box, Card, Stack} from '@mui/material';
 import {contestSchema, type Contest} from '@zuckerl/contracts';
 import {startOfMinute} from 'date-fns/startOfMinute';
 import type {ReactElement} from 'react';
@@ -66,17 +67,20 @@ function ContestPreview(): ReactElement {
       : translate('choices.scope.austria');
 
   return (
-    <Card sx={{display: 'flex', alignItems: 'center', gap: 1.5, p: 1.25}}>
-      <RemoteImage url={imageUrl} width={88} height={88} radius={12} />
-      <Box sx={{minWidth: 0}}>
-        {endsAt && (
-          <Tag tone="primary">
-            {translate('preview.until', {date: formatDate(endsAt)})}
-          </Tag>
-        )}
-        <PreviewTitle text={title} />
-        <PreviewCaption>
-          {[prize, area].filter(Boolean).join(' · ')}
+    <Card>
+      <RemoteImage url={imageUrl} width="100%" height={164} />
+      <Box sx={{px: 2, py: 1.5}}>
+        <Stack direction="row" sx={{gap: 0.75, mb: 1}}>
+          {endsAt && (
+            <Tag tone="primary">
+              {translate('preview.until', {date: formatDate(endsAt)})}
+            </Tag>
+          )}
+          {area && <Tag>{area}</Tag>}
+        </Stack>
+        <PreviewTitle text={title} variant="h3" />
+        <PreviewCaption Icon={CardGiftcard} lineCount={2}>
+          {prize}
         </PreviewCaption>
       </Box>
     </Card>

@@ -3,7 +3,6 @@ import {Box, Card, Typography} from '@mui/material';
 import {trendItemSchema, type TrendItem} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {clampLines} from '../../../shared/components/clampLines';
 import {SectionCard} from '../../../shared/components/SectionCard';
 import {useMessages} from '../../../shared/i18n/useMessages';
 import {ChoiceField} from '../fields/ChoiceField';
@@ -38,13 +37,15 @@ function TrendItemPreview(): ReactElement {
 
   return (
     <Card>
-      <RemoteImage url={imageUrl} width="100%" height={174} />
+      <RemoteImage url={imageUrl} width="100%" height={176} />
       <Box sx={{px: 2, py: 1.5}}>
         {topic && (
           <PreviewCaption>{translate(`choices.topic.${topic}`)}</PreviewCaption>
         )}
         <PreviewTitle text={title} variant="h3" />
-        <Typography color="textSecondary" sx={clampLines(3)}>
+        <Typography
+          color="textSecondary"
+          sx={{overflowWrap: 'anywhere', whiteSpace: 'pre-line'}}>
           {body}
         </Typography>
         <Typography

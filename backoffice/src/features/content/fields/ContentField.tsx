@@ -13,6 +13,7 @@ interface ContentFieldProps extends Omit<OutlinedTextFieldProps, 'variant'> {
   name: FieldName;
   hintKey?: MessageKey;
   isOptional?: boolean;
+  ruleMessages?: Record<string, string>;
 }
 
 /** A text field that takes its label from `name`. */

@@ -49,6 +49,7 @@ export function PartnerField({
       <AutocompleteInput
         label="fields.partnerId"
         optionText="name"
+        forcePopupIcon
         variant="outlined"
         size="medium"
         helperText={false}

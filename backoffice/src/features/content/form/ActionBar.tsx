@@ -1,17 +1,11 @@
-import {
-  Alert,
-  Box,
-  Card,
-  CircularProgress,
-  Stack,
-  Typography,
-} from '@mui/material';
+import {Alert, Box, Card, GlobalStyles, Stack} from '@mui/material';
 import type {ContentCollectionName} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useMessages} from '../../../shared/i18n/useMessages';
 import {listChangedFields} from './formValues';
 import {SaveButtons} from './SaveButtons';
+import {SaveStatus} from './SaveStatus';
 import {UnsavedChangesGuard} from './UnsavedChangesGuard';
 import type {ContentEditor} from './useContentEditor';
 
@@ -48,6 +42,14 @@ export function ActionBar({
         background: ({palette}) =>
           `linear-gradient(transparent, ${palette.background.default} 50%)`,
       }}>
+      {/* Keeps a field that receives focus from scrolling behind the bar. */}
+      <GlobalStyles
+        styles={{
+          'section :is(input, textarea, button, a, [tabindex])': {
+            scrollMarginBottom: 140,
+          },
+        }}
+      />
       <Card
         sx={{
           p: 1.5,
@@ -55,11 +57,6 @@ export function ActionBar({
           borderColor: 'divider',
           boxShadow: ({palette}) => palette.brand.shadowFloating,
         }}>
-        {errorMessage && (
-          <Alert severity="error" sx={{mb: 1.5, py: 0}}>
-            {errorMessage}
-          </Alert>
-        )}
         <Stack
           direction="row"
           sx={{
@@ -68,22 +65,19 @@ export function ActionBar({
             flexWrap: 'wrap',
             gap: 1,
           }}>
-          <Stack
-            role="status"
-            direction="row"
-            sx={{alignItems: 'center', gap: 1, mr: 'auto', pl: 1.5}}>
-            {isSubmitting && (
-              <CircularProgress
-                size={16}
-                aria-label={translate('content.form.saving')}
-              />
-            )}
-            <Typography variant="body2" color="textSecondary">
-              {hasUnsavedChanges
-                ? translate('content.form.unsaved')
-                : storedRecord && translate('content.form.upToDate')}
-            </Typography>
-          </Stack>
+          {errorMessage ? (
+            <Alert
+              severity="error"
+              sx={{flex: '1 1 260px', py: 0.5, borderRadius: '14px'}}>
+              {errorMessage}
+            </Alert>
+          ) : (
+            <SaveStatus
+              isSaving={isSubmitting}
+              isStored={storedRecord !== undefined}
+              hasUnsavedChanges={hasUnsavedChanges}
+            />
+          )}
           <SaveButtons
             collectionName={collectionName}
             storedRecord={storedRecord}

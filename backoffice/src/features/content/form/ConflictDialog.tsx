@@ -12,6 +12,7 @@ import {ConfirmDialog} from '../../../shared/components/ConfirmDialog';
 import {useMessages} from '../../../shared/i18n/useMessages';
 import {FieldValue} from '../FieldValue';
 import type {FieldName} from '../messages/fieldMessages';
+import {getPublicationStatus} from '../publication';
 import {listChangedFields, listConflictingFields} from './formValues';
 import type {Conflict} from './useContentEditor';
 
@@ -111,6 +112,13 @@ export function ConflictDialog({
           {translate('conflict.adopted', {
             fields: adoptedFields.map(getFieldLabel).join(', '),
           })}
+        </Alert>
+      )}
+      {conflict.hasPublicationChanged && (
+        <Alert severity="info">
+          {translate(
+            `conflict.statuses.${getPublicationStatus(conflict.remoteRecord)}`,
+          )}
         </Alert>
       )}
     </ConfirmDialog>

@@ -38,6 +38,7 @@ export interface ContentEditorOptions {
 
 export interface Conflict extends ConflictVersions {
   remoteRecord: ContentRecord;
+  hasPublicationChanged: boolean;
 }
 
 export interface ContentEditor {
@@ -120,7 +121,16 @@ export function useContentEditor({
       listChangedFields(local, remote).length === 0 &&
       isSamePublication(publication, record);
     if (isConflict && !isAlreadyStored) {
-      setConflict({base: baseValues, local, remote, remoteRecord: record});
+      setConflict({
+        base: baseValues,
+        local,
+        remote,
+        remoteRecord: record,
+        hasPublicationChanged: !isSamePublication(
+          {publishedAt, isArchived},
+          record,
+        ),
+      });
       return;
     }
     setStoredRecord(record);
@@ -130,7 +140,10 @@ export function useContentEditor({
     );
     refresh();
     if (isNew) {
-      void navigate(`/${collectionName}/${recordId}`, {replace: true});
+      void navigate(`/${collectionName}/${recordId}`, {
+        replace: true,
+        state: {_scrollToTop: true},
+      });
     }
   }
 

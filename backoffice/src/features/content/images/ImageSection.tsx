@@ -51,6 +51,7 @@ export function ImageSection({
         type="url"
         hintKey="fieldHints.imageUrl"
         isOptional={isOptional}
+        ruleMessages={{required: translate('fieldErrors.noImage')}}
       />
       {image && (
         <CropDialog

@@ -15,6 +15,23 @@ import {LIST_LAYOUTS} from './listLayouts';
 
 const DEBOUNCE_MS = 200;
 
+const EXPIRING_COLLECTION_NAMES: ContentCollectionName[] = [
+  'offers',
+  'contests',
+  'polls',
+  'jobs',
+];
+
+function isStateFilterOffered(
+  collectionName: ContentCollectionName,
+  state: string,
+): boolean {
+  if (state === 'ended') {
+    return EXPIRING_COLLECTION_NAMES.includes(collectionName);
+  }
+  return state === 'archived' || hasDrafts(collectionName);
+}
+
 interface ListFiltersProps {
   collectionName: ContentCollectionName;
 }
@@ -22,8 +39,8 @@ interface ListFiltersProps {
 function StateFilter({collectionName}: ListFiltersProps): ReactElement {
   const translate = useMessages();
   const {field} = useController({name: 'contentState'});
-  const stateChoices = getChoices(translate, 'contentState').filter(
-    ({value}) => hasDrafts(collectionName) || value === 'archived',
+  const stateChoices = getChoices(translate, 'contentState').filter(({value}) =>
+    isStateFilterOffered(collectionName, value),
   );
 
   return (

@@ -6,7 +6,7 @@ export const choiceMessages = defineMessages({
       category: {
         food: 'Essen',
         fashion: 'Mode',
-        nightlife: 'Nightlife',
+        nightlife: 'Fortgehen',
         cinema: 'Kino',
         sport: 'Sport',
         other: 'Sonstiges',

@@ -26,6 +26,7 @@ export const hintMessages = defineMessages({
       endBeforeStart: 'Darf nicht vor dem Beginn liegen.',
       noBranch:
         'Zum Veröffentlichen braucht das Angebot mindestens eine Filiale.',
+      noImage: 'Lade ein Foto hoch oder füge den Link zu einem Bild ein.',
       noCity: 'Wähl mindestens eine Stadt oder „Österreichweit“.',
     },
     image: {
@@ -65,6 +66,7 @@ export const hintMessages = defineMessages({
       drawBeforeEnd: 'Must not be before the deadline.',
       endBeforeStart: 'Must not be before the start.',
       noBranch: 'The offer needs at least one branch to be published.',
+      noImage: 'Upload a photo or paste the link to an image.',
       noCity: 'Choose at least one city, or “Nationwide”.',
     },
     image: {

@@ -6,8 +6,8 @@ import {PreviewCaption, PreviewTitle} from './PreviewText';
 interface IllustratedCardProps {
   illustrationUrl: string;
   title: string | undefined;
-  caption: string | undefined;
-  footer?: ReactNode;
+  caption?: string;
+  footer: ReactNode;
 }
 
 /** The app's card for a job, a programme or a career tip. */
@@ -34,17 +34,16 @@ export function IllustratedCard({
         />
         <Box sx={{flex: 1, minWidth: 0}}>
           <PreviewTitle text={title} />
-          <PreviewCaption lineCount={footer ? 1 : 2}>{caption}</PreviewCaption>
+          <PreviewCaption>{caption}</PreviewCaption>
         </Box>
         <ChevronRight color="action" />
       </Stack>
-      {footer && (
-        <Stack
-          direction="row"
-          sx={{alignItems: 'center', flexWrap: 'wrap', gap: 1, mt: 1.5}}>
-          {footer}
-        </Stack>
-      )}
+
+      <Stack
+        direction="row"
+        sx={{alignItems: 'center', flexWrap: 'wrap', gap: 1, mt: 1.5}}>
+        {footer}
+      </Stack>
     </Card>
   );
 }

@@ -37,6 +37,9 @@ const CATEGORY_ICONS: Record<OfferCategory, typeof SvgIcon> = {
 const NOTCH_MASK =
   'radial-gradient(circle 4px at 4px 50%, transparent 95%, currentColor) -4px 0';
 
+/** Longer text takes the small badge. */
+const MAX_SHORT_TEXT_LENGTH = 16;
+
 function DiscountBadge({text}: {text: string}): ReactElement {
   return (
     <Typography
@@ -45,11 +48,12 @@ function DiscountBadge({text}: {text: string}): ReactElement {
       noWrap
       sx={{
         position: 'absolute',
-        top: -22,
+        bottom: 'calc(100% - 10px)',
         maxWidth: 'calc(100% - 32px)',
-        height: 32,
+        height: '1.9em',
+        fontSize: text.length > MAX_SHORT_TEXT_LENGTH ? 14 : 17,
         px: 1.75,
-        pt: '7px',
+        pt: '0.41em',
         borderRadius: '8px',
         bgcolor: 'brand.accent',
         color: 'brand.onAccent',

@@ -6,7 +6,7 @@ import {useWatch} from 'react-hook-form';
 import {useFormatters} from '../../../../shared/i18n/formatters';
 import {useMessages} from '../../../../shared/i18n/useMessages';
 import {PreviewTitle} from '../../preview/PreviewText';
-import ballotBoxUrl from '../../illustrations/ballot-box-with-ballot.webp';
+import lightBulbUrl from '../../illustrations/light-bulb.webp';
 
 export function PollPreview(): ReactElement {
   const translate = useMessages();
@@ -34,7 +34,7 @@ export function PollPreview(): ReactElement {
         </Box>
         <Box
           component="img"
-          src={ballotBoxUrl}
+          src={lightBulbUrl}
           alt=""
           sx={{
             width: 84,
