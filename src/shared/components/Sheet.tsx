@@ -34,6 +34,8 @@ interface SheetProps {
   headerAccessory?: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** The content scrolls to the top when this changes to a positive number. */
+  scrollResetKey?: number;
   /**
    * The parent closes the sheet by no longer rendering it. To ask the user first, it returns a
    * promise: a swiped-away sheet that is still rendered when that resolves opens again.
@@ -50,6 +52,8 @@ function SheetBackdrop({
     <BottomSheetBackdrop
       {...backdropProps}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -63,6 +67,7 @@ function PresentedSheet({
   children,
   headerAccessory,
   footer,
+  scrollResetKey,
   onClose,
 }: SheetProps): ReactElement {
   const {t} = useTranslation();
@@ -106,7 +111,9 @@ function PresentedSheet({
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.dialog}>
-        <SheetScrollView onContentHeightChange={setContentHeight}>
+        <SheetScrollView
+          scrollResetKey={scrollResetKey}
+          onContentHeightChange={setContentHeight}>
           <View style={styles.header}>
             <AppText variant="title" role="heading" style={styles.title}>
               {title}

@@ -17,12 +17,14 @@ const FIELD_MARGIN = 28;
 
 interface SheetScrollViewProps {
   children: ReactNode;
+  scrollResetKey: number | undefined;
   onContentHeightChange: (height: number) => void;
 }
 
 /** Scrolls to the focused field when the keyboard shortens the sheet, which iOS does not do. */
 export function SheetScrollView({
   children,
+  scrollResetKey,
   onContentHeightChange,
 }: SheetScrollViewProps): ReactElement {
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
@@ -49,6 +51,12 @@ export function SheetScrollView({
     );
     return () => subscription.remove();
   }, [revealFocusedField]);
+
+  useEffect(() => {
+    if (scrollResetKey) {
+      scrollView.current?.scrollTo({y: 0});
+    }
+  }, [scrollResetKey]);
 
   function handleViewportLayout({nativeEvent}: LayoutChangeEvent): void {
     viewportHeight.current = nativeEvent.layout.height;

@@ -13,7 +13,7 @@ import {useContentInsets} from '@/shared/hooks/useContentInsets';
 import type {ReceivedPush} from '../hooks/usePushMessages';
 import {styles} from '../styles/PushBanner.styles';
 
-const ILLUSTRATION_NAMES = {offers: 'candy', contests: 'trophy'} as const;
+const ILLUSTRATION_NAMES = {offers: 'ticket', contests: 'trophy'} as const;
 
 interface PushBannerProps {
   push: ReceivedPush;
@@ -41,20 +41,24 @@ export function PushBanner({
           <Illustration name={ILLUSTRATION_NAMES[collectionName]} size={46} />
         </View>
         <View style={styles.text}>
-          <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="cardTitle"
+            color="onInverseSurface"
+            numberOfLines={2}
+            style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          <AppText variant="caption" color="onInverseSurface" numberOfLines={3}>
             {message}
           </AppText>
           <View style={styles.action}>
             <AppText
               variant="label"
-              color="primaryText"
+              color="onInverseSurface"
               style={styles.actionLabel}>
               {t(`push.open.${collectionName}`)}
             </AppText>
-            <Icon name="arrow-right" size={16} color="primaryText" />
+            <Icon name="arrow-right" size={16} color="onInverseSurface" />
           </View>
         </View>
       </PressableSurface>
@@ -63,7 +67,7 @@ export function PushBanner({
           icon="close"
           label={t('push.dismiss')}
           size={32}
-          color="textSecondary"
+          color="onInverseSurface"
           background={null}
           onPress={onDismiss}
         />

@@ -12,10 +12,8 @@ export const styles = StyleSheet.create(theme => ({
     alignItems: 'flex-start',
     gap: theme.spacing.m,
     padding: theme.spacing.m,
-    borderWidth: 1,
-    borderColor: theme.colors.divider,
     borderRadius: theme.radii.card,
-    backgroundColor: theme.colors.surface,
+    backgroundColor: theme.colors.inverseSurface,
     boxShadow: theme.shadows.floating,
   },
   tile: {

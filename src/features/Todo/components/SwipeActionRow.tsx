@@ -71,7 +71,7 @@ export function SwipeActionRow({
           </View>
         )}
       </View>
-      <View>{children}</View>
+      <View style={styles.foreground(offsetSign !== 0)}>{children}</View>
     </SwipeRow>
   );
 }

@@ -80,6 +80,7 @@ export function TaskEditorSheet({
           onPress={submitForm}
         />
       }
+      scrollResetKey={form.errors.title ? form.submitCount : 0}
       onClose={requestClose}>
       {isStorageUnreadable && <StorageFaultNotice fault="unreadable" />}
       <TextField

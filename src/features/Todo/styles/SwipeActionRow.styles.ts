@@ -2,6 +2,10 @@ import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
   background: {flex: 1},
+  // A row that is sliding takes no tap.
+  foreground: (isDisplaced: boolean) => ({
+    pointerEvents: isDisplaced ? 'none' : 'auto',
+  }),
   action: (isLeading: boolean, isRounded: boolean) => ({
     flex: 1,
     flexDirection: 'row',

@@ -16,7 +16,7 @@ export const todo: typeof english = {
   sections: {open: 'Offen', completed: 'Erledigt'},
   allDone: {
     title: 'Alles erledigt',
-    description: 'Nichts mehr zu tun. Gönn dir was!',
+    description: 'Jetzt hast du dir ein Zuckerl verdient!',
   },
   row: {
     noDueDate: 'Kein Termin',
@@ -29,7 +29,7 @@ export const todo: typeof english = {
   },
   editor: {
     newTask: 'Neue Aufgabe',
-    editTask: 'Aufgabe ändern',
+    editTask: 'Bearbeiten',
     title: 'Titel',
     titlePlaceholder: 'Was steht an?',
     note: 'Notiz',
