@@ -1,9 +1,10 @@
+import {LIMITS} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {useServices} from '@/shared/services/appServices';
 import {useRequestForm} from '../hooks/useRequestForm';
-import {MIN_PASSWORD_LENGTH, newCredentialsSchema} from '../utils/formSchemas';
+import {newCredentialsSchema} from '../utils/formSchemas';
 import type {AddressDraftProps} from './AddressField';
 import {CredentialFields} from './CredentialFields';
 import {LegalLinks} from './LegalLinks';
@@ -40,7 +41,7 @@ export function AccountCreationForm({
         passwordProps={{
           autoComplete: 'new-password',
           placeholder: t('auth.newPasswordPlaceholder', {
-            limit: MIN_PASSWORD_LENGTH,
+            limit: LIMITS.minPasswordLength,
           }),
         }}
       />

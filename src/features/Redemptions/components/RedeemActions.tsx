@@ -6,24 +6,24 @@ import {useIsOffline} from '@/shared/api/useIsOffline';
 import {AppText} from '@/shared/components/AppText';
 import {Button} from '@/shared/components/Button';
 import {Notice} from '@/shared/components/Notice';
+import {useIsSmallScreen} from '@/shared/hooks/useIsSmallScreen';
 import {useAppNavigation} from '@/shared/routes/useAppNavigation';
 import {useSession} from '@/shared/session/useSession';
 import {useCodeRequest} from '../hooks/useCodeRequest';
 import {useConsumedCodeCount} from '../hooks/useConsumedCodeCount';
 import {useIssuedCodes} from '../hooks/useIssuedCodes';
-import {useServerTime} from '../hooks/useServerTime';
 import {styles} from '../styles/RedeemActions.styles';
 
 /** Two buttons share a row only while each gets this width, scaled with the font. */
 const MIN_BUTTON_WIDTH = 130;
 
 interface RedeemActionsProps {
-  offer: Pick<OfferDetail, 'id' | 'maxRedemptionsPerUser' | 'expiresAt'>;
+  offer: Pick<OfferDetail, 'id' | 'maxRedemptionsPerUser'>;
   /** From `getOffer`; undefined until it has loaded. */
   userRedemptionCount: number | undefined;
 }
 
-/** The footer of an in-store offer. */
+/** The footer of an in-store offer that has not ended. */
 export function RedeemActions({
   offer,
   userRedemptionCount,
@@ -31,15 +31,13 @@ export function RedeemActions({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {fontScale} = useWindowDimensions();
+  const isSmallScreen = useIsSmallScreen();
   const {isSignedIn} = useSession();
   const isOffline = useIsOffline();
   const {activeCode} = useIssuedCodes(offer.id);
   const isAtLimit =
     useConsumedCodeCount(offer.id, userRedemptionCount) >=
     offer.maxRedemptionsPerUser;
-  const hasEnded =
-    useServerTime([offer.expiresAt]) >= new Date(offer.expiresAt);
-  const isRedeemable = !isAtLimit && !hasEnded;
 
   const openTicket = (redemptionId: string): void =>
     navigation.navigate('Redemption', {redemptionId});
@@ -48,22 +46,13 @@ export function RedeemActions({
     openTicket,
   );
 
-  function getLabel(): string {
-    if (isAtLimit) {
-      return t('redemptions.alreadyRedeemed');
-    }
-    return t(hasEnded ? 'redemptions.offerEnded' : 'redemptions.redeem');
-  }
-
   function getHint(): string | undefined {
-    if (isRedeemable) {
+    if (!isAtLimit) {
       return t(
         isOffline ? 'redemptions.hints.offline' : 'redemptions.hints.lifetime',
       );
     }
-    return activeCode && !hasEnded
-      ? t('redemptions.hints.replacement')
-      : undefined;
+    return activeCode ? t('redemptions.hints.replacement') : undefined;
   }
 
   const hint = errorMessage === undefined ? getHint() : undefined;
@@ -85,10 +74,12 @@ export function RedeemActions({
       )}
       <View style={styles.buttons}>
         <Button
-          label={getLabel()}
+          label={t(
+            isAtLimit ? 'redemptions.alreadyRedeemed' : 'redemptions.redeem',
+          )}
           variant={activeCode ? 'tonal' : 'primary'}
-          icon={isRedeemable && !activeCode ? 'qrcode' : undefined}
-          isDisabled={!isRedeemable || isOffline}
+          icon={isAtLimit || activeCode ? undefined : 'qrcode'}
+          isDisabled={isAtLimit || isOffline}
           isLoading={isRequesting}
           onPress={
             isSignedIn ? requestCode : () => navigation.navigate('SignIn')
@@ -98,7 +89,7 @@ export function RedeemActions({
         {activeCode && (
           <Button
             label={t('redemptions.showCode')}
-            icon="qrcode"
+            icon={isSmallScreen ? undefined : 'qrcode'}
             onPress={() => openTicket(activeCode.id)}
             containerStyle={buttonStyle}
           />

@@ -71,7 +71,7 @@ export const RedemptionTicket = memo(function RedemptionTicket({
             <View style={styles.offlineNote(insets.bottom)}>
               <Icon name="cloud-check-outline" size={20} color="onPrimary" />
               <AppText
-                variant="bodyMedium"
+                variant={isSmallScreen ? 'caption' : 'bodyMedium'}
                 color="onPrimary"
                 style={styles.offlineText}>
                 {t('redemptions.ticket.offlineNote')}

@@ -21,7 +21,7 @@ export function TicketHeader({offer}: Pick<Redemption, 'offer'>): ReactElement {
       )}
       <View style={styles.summary}>
         <View style={styles.names}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={1}>
             {offer.partnerName}
           </AppText>
           <AppText
@@ -31,7 +31,9 @@ export function TicketHeader({offer}: Pick<Redemption, 'offer'>): ReactElement {
             {offer.title}
           </AppText>
         </View>
-        <DiscountBadge text={offer.discountText} />
+        <View style={styles.badge}>
+          <DiscountBadge text={offer.discountText} />
+        </View>
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create(theme => ({
     paddingHorizontal: theme.spacing.screenPadding,
   },
   content: (isSmallScreen: boolean) => ({
-    gap: theme.spacing.xxl,
+    gap: isSmallScreen ? theme.spacing.xs : theme.spacing.xxl,
     paddingTop: isSmallScreen ? 0 : 10,
     paddingHorizontal: theme.spacing.screenPadding,
   }),

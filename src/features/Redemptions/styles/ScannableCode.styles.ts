@@ -2,13 +2,12 @@ import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
   content: (isSmallScreen: boolean) => ({
+    paddingTop: isSmallScreen ? theme.spacing.s : theme.spacing.m,
     paddingBottom: isSmallScreen ? 2 : theme.spacing.m,
   }),
-  // On the dark ticket the quiet zone is a visible tile, which needs a margin of its own.
   quietZone: (width: number) => ({
     alignSelf: 'center',
-    marginTop: theme.isDark ? theme.spacing.m : 0,
-    marginBottom: theme.isDark ? theme.spacing.s : 0,
+    marginBottom: theme.spacing.s,
     padding: width,
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.qrBackground,

@@ -5,8 +5,8 @@ export const styles = StyleSheet.create(theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.m,
-    paddingTop: isSmallScreen ? theme.spacing.m : theme.spacing.xl,
-    paddingBottom: isSmallScreen ? theme.spacing.m : theme.spacing.l,
+    paddingTop: isSmallScreen ? theme.spacing.s : theme.spacing.xl,
+    paddingBottom: isSmallScreen ? theme.spacing.s : theme.spacing.l,
     borderBottomWidth: 1,
     borderBottomColor: theme.colors.divider,
   }),
@@ -19,5 +19,6 @@ export const styles = StyleSheet.create(theme => ({
     alignItems: 'center',
     gap: 6,
   },
+  badge: {maxWidth: '100%'},
   names: {flexGrow: 1, flexShrink: 1, flexBasis: 116},
 }));

@@ -5,7 +5,7 @@ export const styles = StyleSheet.create(theme => ({
     alignItems: 'center',
     gap: isSmallScreen ? theme.spacing.xs : theme.spacing.l,
     paddingTop: isSmallScreen ? theme.spacing.m : 40,
-    paddingBottom: isSmallScreen ? 0 : theme.spacing.xxxl,
+    paddingBottom: isSmallScreen ? 0 : theme.spacing.xl,
   }),
   code: (isUsed: boolean) => ({
     letterSpacing: 2,

@@ -17,7 +17,7 @@ export const styles = StyleSheet.create(theme => ({
   footer: {
     paddingTop: 2,
     paddingHorizontal: theme.spacing.xxl,
-    paddingBottom: theme.spacing.xxl,
+    paddingBottom: theme.spacing.xl,
     backgroundColor: theme.colors.surface,
   },
   zigzag: {marginTop: -1},

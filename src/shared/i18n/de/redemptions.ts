@@ -3,11 +3,10 @@ import type {redemptions as english} from '../en/redemptions';
 export const redemptions: typeof english = {
   redeem: 'Einlösen',
   alreadyRedeemed: 'Schon eingelöst',
-  offerEnded: 'Angebot beendet',
   showCode: 'Code zeigen',
   hints: {
-    lifetime: 'Gilt 10 Minuten. Nicht gescannt? Hol dir einen neuen.',
-    replacement: 'Läuft dein Code ungescannt ab, gibt’s einen neuen.',
+    lifetime: 'Code gilt 10 Min. Ohne Scan gibt’s einen neuen.',
+    replacement: 'Ohne Scan gibt’s nach Ablauf einen neuen Code.',
     offline: 'Für einen Code brauchst du eine Verbindung.',
   },
   errors: {
@@ -34,7 +33,7 @@ export const redemptions: typeof english = {
     scanned: 'Dein Code wurde gescannt. Viel Spaß!',
     scannedAt: 'Gescannt um',
     date: 'Datum',
-    saved: 'In „Meine Einlösungen“ gespeichert',
+    saved: 'Liegt in „Meine Gutscheine“',
     expiredTitle: 'Code abgelaufen',
     expiredDescription: 'Er wurde nicht rechtzeitig gescannt.',
     expiredUnconfirmed:
@@ -49,7 +48,7 @@ export const redemptions: typeof english = {
     label: 'Deinen Code für {{partnerName}} zeigen',
   },
   list: {
-    title: 'Meine Einlösungen',
+    title: 'Meine Gutscheine',
     guest: 'Deine Codes und eingelösten Gutscheine liegen in deinem Konto.',
     emptyTitle: 'Noch nichts eingelöst',
     emptyDescription:

@@ -1,10 +1,9 @@
 export const redemptions = {
   redeem: 'Redeem',
   alreadyRedeemed: 'Already redeemed',
-  offerEnded: 'Offer ended',
   showCode: 'Show code',
   hints: {
-    lifetime: 'Valid for 10 minutes. Not scanned? Get a new code.',
+    lifetime: 'Codes last 10 min. Not scanned? Get a new one.',
     replacement: 'If your code expires unscanned, you can get a new one.',
     offline: 'You need a connection to get a code.',
   },
