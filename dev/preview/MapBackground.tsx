@@ -19,13 +19,13 @@ const PALETTES = {
     water: '#ABD9F5',
   },
   dark: {
-    block: '#24262A',
-    landmark: '#2D2A27',
-    park: '#1F3529',
-    street: '#303338',
-    road: '#44484F',
-    roadEdge: '#1D1E21',
-    water: '#1B3F5A',
+    block: '#121417',
+    landmark: '#1B1917',
+    park: '#14261C',
+    street: '#1E2125',
+    road: '#30343A',
+    roadEdge: '#0D0E10',
+    water: '#15344B',
   },
 };
 type Palette = typeof PALETTES.light;

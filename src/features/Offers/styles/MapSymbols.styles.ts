@@ -12,6 +12,7 @@ export const styles = StyleSheet.create(theme => ({
     backgroundColor: isSelected
       ? theme.colors.inverseSurface
       : theme.colors.onPrimary,
+    boxShadow: `1px 1px 2px ${theme.colors.heroShade}`,
     transform: [{rotate: '45deg'}],
   }),
   head: (backgroundColor: string) => ({
@@ -23,7 +24,7 @@ export const styles = StyleSheet.create(theme => ({
     borderColor: theme.colors.onPrimary,
     borderRadius: theme.radii.pill,
     backgroundColor,
-    boxShadow: theme.shadows.card,
+    boxShadow: `0 0 3px ${theme.colors.heroShade}`,
   }),
   callout: {
     maxWidth: 220,

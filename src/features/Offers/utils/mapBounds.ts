@@ -4,8 +4,8 @@ import {
   type Coordinates,
 } from '@zuckerl/contracts';
 
-/** In degrees of latitude: about 4.5 km and 220 m. */
-const NEIGHBORHOOD_SPAN = 0.04;
+/** In degrees of latitude: about 3 km and 220 m. */
+const NEIGHBORHOOD_SPAN = 0.026;
 const MIN_CLUSTER_SPAN = 0.002;
 /** Keeps a cluster's outermost markers clear of the map's edges and controls. */
 const CLUSTER_PADDING_FACTOR = 1.6;

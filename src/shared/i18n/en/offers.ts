@@ -30,7 +30,8 @@ export const offers = {
     limitReached:
       'You can save up to {{limit}} offers. Remove one to make room.',
     emptyTitle: 'Nothing saved yet',
-    emptyDescription: 'Tap the heart on an offer to keep it here, offline too.',
+    emptyDescription:
+      'Tap the heart on an offer and you’ll find it here, even when you’re offline.',
     emptyAction: 'Browse offers',
   },
   map: {

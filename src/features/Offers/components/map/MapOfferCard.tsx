@@ -41,7 +41,6 @@ export function MapOfferCard({
           </View>
         }
         title={content.title}
-        titleLineCount={1}
         caption={caption}
         accessibilityLabel={`${content.title}, ${content.discountText}, ${caption}`}
         onPress={() =>
