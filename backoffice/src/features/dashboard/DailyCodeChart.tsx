@@ -84,7 +84,7 @@ export function DailyCodeChart({days}: Pick<Statistics, 'days'>): ReactElement {
         />
         <Tooltip
           separator=": "
-          cursor={{fill: brand.surfaceMuted}}
+          cursor={{fill: brand.surfaceMuted, strokeWidth: 0}}
           labelFormatter={date => formatDate(String(date))}
           formatter={count => formatNumber(Number(count))}
           contentStyle={{

@@ -54,7 +54,11 @@ export function EntryTable({
     <TableContainer>
       <Table
         aria-label={translate('draws.title')}
-        sx={{whiteSpace: 'nowrap', '& tr:last-child td': {border: 0}}}>
+        sx={{
+          whiteSpace: 'nowrap',
+          '& .MuiTableCell-paddingCheckbox': {p: 0.5},
+          '& tr:last-child td': {border: 0},
+        }}>
         <TableHead>
           <TableRow>
             <TableCell padding="checkbox">

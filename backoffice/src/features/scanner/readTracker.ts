@@ -1,5 +1,5 @@
 /** Blur and glare interrupt the reads of a code that stays in front of the camera. */
-const MAX_READ_GAP_MS = 4_000;
+const MAX_READ_GAP_MS = 5_000;
 
 interface ReadTracker {
   /** Returns whether `code` has newly come into view. */

@@ -49,12 +49,12 @@ export function useScanner(): Scanner {
 
   function submitCameraRead(text: string): void {
     const code = normalizeRedemptionCode(text);
-    const isOnDisplay = code === request?.code;
-    if (isUnresolved && !isOnDisplay) {
+    if (isUnresolved && code !== request?.code) {
       return;
     }
+    // The code on display is checked again too: its next holder must not find "Accepted" still showing.
     const isNewInView = readTracker.recordRead(code, Date.now());
-    if (isNewInView && !isOnDisplay) {
+    if (isNewInView && !isUnresolved) {
       mutate({code, isRetry: false});
     }
   }

@@ -7,6 +7,8 @@ import {requireHeader, type Table, type TableHeader} from './tableHeader';
 
 const CSV_NAME_PATTERN = /\.(csv|tsv|txt)$/i;
 const WORKBOOK_NAME_PATTERN = /\.xlsx$/i;
+/** Control and format characters, except the line feed and the joiner inside emoji. */
+const INVISIBLE_CHARACTER_PATTERN = /(?!\n|\u200d)[\p{Cc}\p{Cf}]/gu;
 
 export interface ParsedImportFile {
   /** One for each row below the header that is not empty. */
@@ -34,9 +36,9 @@ async function readTable(kind: ImportKind, file: ImportFile): Promise<Table> {
 function normalizeCell(cell: string): string {
   return cell
     .normalize()
-    .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .trim();
 }
 
