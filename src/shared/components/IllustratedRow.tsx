@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import type {IllustrationName} from '../res/illustrations';
 import {styles} from '../styles/IllustratedRow.styles';
 import {AppText} from './AppText';
@@ -20,6 +21,8 @@ export function IllustratedRow({
   caption,
   hasChevron = true,
 }: IllustratedRowProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
+
   return (
     <View style={styles.row}>
       <IllustrationTile name={illustration} />
@@ -31,7 +34,9 @@ export function IllustratedRow({
           {caption}
         </AppText>
       </View>
-      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+      {hasChevron && !isNarrowLayout && (
+        <Icon name="chevron-right" color="textSecondary" />
+      )}
     </View>
   );
 }

@@ -4,9 +4,10 @@ export const styles = StyleSheet.create(theme => ({
   row: {
     minHeight: 32,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: theme.spacing.m,
+    columnGap: theme.spacing.m,
     paddingHorizontal: theme.spacing.screenPadding,
     paddingVertical: 6,
   },

@@ -1,5 +1,5 @@
 import {getContestStatus, type PublicContest} from '@zuckerl/contracts';
-import {useRef, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {AddToTodoButton} from '@/features/Todo';
@@ -33,6 +33,14 @@ export function ContestDetail({
   const status = getContestStatus(contest, currentTime);
   const isOpen = status === 'open';
   const {entry, question} = contest;
+  const hasEntered = entry !== null;
+
+  useEffect(() => {
+    if (hasEntered) {
+      // Reveals the confirmation.
+      scrollView.current?.scrollTo({y: 0});
+    }
+  }, [hasEntered]);
 
   function enterContest(): void {
     form.attemptEntry();
@@ -48,7 +56,7 @@ export function ContestDetail({
       scrollViewRef={scrollView}
       footer={
         isOpen &&
-        (entry ? (
+        (hasEntered ? (
           <EnteredButton />
         ) : (
           <EntryFooter form={form} onEnter={enterContest} />
@@ -61,7 +69,7 @@ export function ContestDetail({
       </DetailHeading>
       <ContestStatusPanel contest={contest} status={status} />
       <ContestAttributes contest={contest} />
-      {isOpen && !entry && (
+      {isOpen && !hasEntered && (
         <>
           {question && (
             <AnswerField
@@ -82,7 +90,7 @@ export function ContestDetail({
           />
         </AttributeList>
       )}
-      {(isOpen || status === 'upcoming') && !entry && (
+      {(isOpen || status === 'upcoming') && !hasEntered && (
         <AddToTodoButton
           title={contest.title}
           deadline={contest.endsAt}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/shared/components/AppText';
 import {Illustration} from '@/shared/components/Illustration';
+import {useIsNarrowLayout} from '@/shared/hooks/useIsNarrowLayout';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import type {IllustrationName} from '@/shared/res/illustrations';
 import {styles} from '../styles/ContestStatusPanel.styles';
@@ -31,6 +32,7 @@ export function ContestStatusPanel({
 }: ContestStatusPanelProps): ReactElement | null {
   const {t} = useTranslation();
   const {formatDate, formatTime} = useFormatters();
+  const isNarrowLayout = useIsNarrowLayout();
   const state = contest.entry
     ? getEntryOutcome(contest.entry, contest)
     : status;
@@ -40,7 +42,7 @@ export function ContestStatusPanel({
   }
   const isSuccess = state === 'pending' || state === 'won';
   return (
-    <View accessible style={styles.panel(isSuccess)}>
+    <View accessible style={styles.panel(isSuccess, isNarrowLayout)}>
       <Illustration name={PANEL_ILLUSTRATIONS[state]} size={52} />
       <View style={styles.text}>
         <AppText

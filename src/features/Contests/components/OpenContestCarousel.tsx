@@ -8,7 +8,7 @@ import {useOpenContests} from '../hooks/useContests';
 import {ContestCard} from './ContestCard';
 
 const MAX_CONTEST_COUNT = 10;
-const MAX_CARD_WIDTH = 304;
+const MAX_CARD_WIDTH = 326;
 /** The screen padding, the gap and the visible part of the next card. */
 const RESERVED_WIDTH = 56;
 

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
-  panel: (isSuccess: boolean) => ({
-    flexDirection: 'row',
+  panel: (isSuccess: boolean, isStacked: boolean) => ({
+    flexDirection: isStacked ? 'column' : 'row',
     gap: theme.spacing.m,
     padding: theme.spacing.cardPadding,
     borderRadius: theme.radii.card,
@@ -10,5 +10,5 @@ export const styles = StyleSheet.create(theme => ({
       ? theme.colors.successContainer
       : theme.colors.primaryContainer,
   }),
-  text: {flex: 1, gap: 2},
+  text: {flexShrink: 1, gap: 2},
 }));

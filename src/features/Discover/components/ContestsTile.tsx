@@ -23,7 +23,7 @@ export function ContestsTile({
 }: ContestsTileProps): ReactElement {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const discSize = width / fontScale >= MIN_WIDE_SCREEN_WIDTH ? 124 : 88;
+  const discSize = width / fontScale >= MIN_WIDE_SCREEN_WIDTH ? 112 : 88;
 
   return (
     <PressableSurface onPress={onPress} style={styles.tile}>

@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '@/shared/components/AppText';
 import {RingedIllustration} from '@/shared/components/RingedIllustration';
+import {Stripes} from '@/shared/components/Stripes';
+import {useIsNarrowLayout} from '@/shared/hooks/useIsNarrowLayout';
 import {styles} from '../styles/PollBanner.styles';
 
-const MAX_DISC_SIZE = 88;
-const DISC_WIDTH_FRACTION = 0.22;
-/** A longer question, or a narrower screen, takes the smaller type size. */
+/** A longer question takes the banner's full width and a smaller type size. */
 const MAX_SHORT_QUESTION_LENGTH = 60;
-const MIN_WIDE_SCREEN_WIDTH = 360;
 
 export function PollBanner({
   question,
@@ -17,25 +16,23 @@ export function PollBanner({
   question: string;
   deadlineLabel: string;
 }): ReactElement {
-  const {width, fontScale} = useWindowDimensions();
-  const scaledWidth = width / fontScale;
-  const discSize = Math.min(
-    MAX_DISC_SIZE,
-    Math.round(scaledWidth * DISC_WIDTH_FRACTION),
-  );
-  const isLarge =
-    question.length <= MAX_SHORT_QUESTION_LENGTH &&
-    scaledWidth >= MIN_WIDE_SCREEN_WIDTH;
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasIllustration =
+    !isNarrowLayout && question.length <= MAX_SHORT_QUESTION_LENGTH;
 
   return (
     <View style={styles.banner}>
-      <RingedIllustration name="lightBulb" palette="polls" size={discSize} />
+      {hasIllustration ? (
+        <RingedIllustration name="lightBulb" palette="polls" size={88} />
+      ) : (
+        <Stripes color="pollsRing" />
+      )}
       <View style={styles.text}>
         <AppText variant="small" color="onPrimary">
           {deadlineLabel}
         </AppText>
         <AppText
-          variant={isLarge ? 'title' : 'heading'}
+          variant={hasIllustration ? 'title' : 'heading'}
           color="onPrimary"
           role="heading">
           {question}

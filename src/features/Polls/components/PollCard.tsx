@@ -44,6 +44,17 @@ export function PollCard({
                 <Tag tone="success" icon="check" label={t('polls.voted')} />
               )}
               <Tag label={deadlineLabel} />
+              {totalVotes !== undefined && (
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  style={styles.total}>
+                  {t('polls.voteCount', {
+                    count: totalVotes,
+                    formattedCount: formatNumber(totalVotes),
+                  })}
+                </AppText>
+              )}
             </TagRow>
           )}
           {!hasBanner && (
@@ -58,17 +69,6 @@ export function PollCard({
             <PollBallot key={userId} poll={poll} />
           ) : (
             <PollResultList options={poll.options} query={resultsQuery} />
-          )}
-          {!canVote && totalVotes !== undefined && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              style={styles.total}>
-              {t('polls.voteCount', {
-                count: totalVotes,
-                formattedCount: formatNumber(totalVotes),
-              })}
-            </AppText>
           )}
         </View>
       </View>

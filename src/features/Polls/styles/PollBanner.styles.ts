@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native-unistyles';
 export const styles = StyleSheet.create(theme => ({
   // Reversed, so that the text is drawn over the rings.
   banner: {
-    minHeight: 124,
     flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: theme.spacing.m,

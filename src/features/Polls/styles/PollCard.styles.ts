@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
   body: {gap: theme.spacing.s, padding: theme.spacing.cardPadding},
-  total: {marginTop: theme.spacing.xs},
+  total: {marginLeft: 'auto'},
 }));
