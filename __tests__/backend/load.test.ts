@@ -1,6 +1,7 @@
 import {buildContest, buildPoll} from '../support/builders';
 import {createTestBackend} from '../support/testBackend';
-import {countOutcomes, createUsers} from './contests/participationFixtures';
+import {countOutcomes} from './support/outcomes';
+import {createUsers} from './support/users';
 
 const USER_COUNT = 1_000;
 const TEST_TIMEOUT_MS = 300_000;

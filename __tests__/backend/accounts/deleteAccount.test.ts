@@ -1,6 +1,6 @@
 import {DISTANT_FUTURE} from '../../support/builders';
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {dumpDocuments} from '../core/inspection';
+import {dumpDocuments} from '../support/inspection';
 import {createAccountFixture} from './accountFixture';
 
 jest.mock('firebase-functions/logger');

@@ -1,6 +1,6 @@
 import {buildCareerTip} from '../../support/builders';
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {HIDDEN_STATES} from '../contests/participationFixtures';
+import {HIDDEN_STATES} from '../support/content';
 
 describe('career tips', () => {
   it('are listed newest first', async () => {

@@ -1,10 +1,6 @@
 import {buildJob} from '../../support/builders';
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {
-  HIDDEN_STATES,
-  readIdsByPage,
-  saveCopies,
-} from '../contests/participationFixtures';
+import {HIDDEN_STATES, readIdsByPage, saveCopies} from '../support/content';
 
 describe('jobs', () => {
   it.each([

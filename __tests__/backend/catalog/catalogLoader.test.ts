@@ -4,7 +4,7 @@ import {createCatalogLoader} from '../../../backend/src/catalog/catalogLoader';
 import {getVersionDocument} from '../../../backend/src/content/contentStore';
 import {buildJob} from '../../support/builders';
 import {createTestBackend, type TestBackend} from '../../support/testBackend';
-import {countReads} from './countReads';
+import {countReads} from '../support/countReads';
 
 const loadJobCatalog = createCatalogLoader('jobs', {
   compareRecords: (first, second) => first.title.localeCompare(second.title),

@@ -2,7 +2,7 @@ import {BUNDLED_CITIES} from '@zuckerl/contracts';
 import {writeContent} from '../../../backend/src/content/contentStore';
 import {buildCity, DISTANT_FUTURE} from '../../support/builders';
 import {createTestBackend} from '../../support/testBackend';
-import {countReads} from '../catalog/countReads';
+import {countReads} from '../support/countReads';
 
 describe('listCities', () => {
   it('lists only published cities, without their metadata', async () => {

@@ -6,7 +6,7 @@ import {
   DISTANT_FUTURE,
   DISTANT_PAST,
 } from '../../support/builders';
-import {countReads} from '../catalog/countReads';
+import {countReads} from '../support/countReads';
 import {createEditorBackend} from './editorBackend';
 
 describe('listContentRecords', () => {

@@ -13,12 +13,9 @@ import {
   type TestBackend,
   type TestUser,
 } from '../../support/testBackend';
-import {
-  countOutcomes,
-  createUserWithProfile,
-  grantEarlyAccess,
-  HIDDEN_STATES,
-} from './participationFixtures';
+import {grantEarlyAccess, HIDDEN_STATES} from '../support/content';
+import {countOutcomes} from '../support/outcomes';
+import {createUserWithProfile} from '../support/users';
 
 interface EntryFixture {
   backend: TestBackend;

@@ -1,6 +1,6 @@
 import {buildContest} from '../../support/builders';
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {HIDDEN_STATES} from './participationFixtures';
+import {HIDDEN_STATES} from '../support/content';
 
 describe('getContest', () => {
   it('gives a guest the contest with its status and eligible birth years', async () => {

@@ -6,12 +6,12 @@ import {
   type TestUser,
 } from '../../support/testBackend';
 import {
-  createUserWithProfile,
   grantEarlyAccess,
   HIDDEN_STATES,
   readIdsByPage,
   saveCopies,
-} from './participationFixtures';
+} from '../support/content';
+import {createUserWithProfile} from '../support/users';
 
 const YESTERDAY = '2027-06-14T10:00:00.000Z';
 const TOMORROW = '2027-06-16T10:00:00.000Z';
@@ -84,7 +84,7 @@ describe('listContests', () => {
     expect(idsByPage.flat().sort()).toEqual(contestIds.sort());
   });
 
-  it.each(['30', '7|a|b|id', '0|a|id', '1|a|b|x/y'])(
+  it.each(['30', '7,a,b,id', '0,a,id', '1,a,b,x/y'])(
     'rejects the cursor %s',
     async cursor => {
       await expect(

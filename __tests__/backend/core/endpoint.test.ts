@@ -1,5 +1,5 @@
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {dumpLogs} from './inspection';
+import {dumpLogs} from '../support/inspection';
 
 jest.mock('firebase-functions/logger');
 

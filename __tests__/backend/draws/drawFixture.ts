@@ -6,7 +6,7 @@ import {
   type TestBackend,
   type TestUser,
 } from '../../support/testBackend';
-import {createUsers} from '../contests/participationFixtures';
+import {createUsers} from '../support/users';
 
 interface DrawFixture {
   backend: TestBackend;

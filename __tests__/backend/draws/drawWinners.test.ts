@@ -1,7 +1,7 @@
-import {getDrawCollection} from '../../../backend/src/draws/drawStore';
 import {getEntryCollection} from '../../../backend/src/contests/entryStore';
+import {getDrawCollection} from '../../../backend/src/draws/drawStore';
 import {buildRefusal, DEFAULT_TEST_TIME} from '../../support/testBackend';
-import {countOutcomes} from '../contests/participationFixtures';
+import {countOutcomes} from '../support/outcomes';
 import {CLOSING_TIME, createDrawFixture, getWinnerIds} from './drawFixture';
 
 describe('drawWinners', () => {

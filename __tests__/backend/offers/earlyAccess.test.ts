@@ -1,6 +1,4 @@
 import type {UserProfile} from '@zuckerl/contracts';
-import {writeContent} from '../../../backend/src/content/contentStore';
-import {getProfileCollection} from '../../../backend/src/profiles/profileStore';
 import {buildBranch, DISTANT_FUTURE} from '../../support/builders';
 import {
   buildRefusal,
@@ -8,45 +6,28 @@ import {
   type TestBackend,
   type TestUser,
 } from '../../support/testBackend';
+import {grantEarlyAccess} from '../support/content';
+import {createUserWithProfile} from '../support/users';
 import {listTitles} from './listTitles';
 
 async function createPushedOffer(
-  {firestore, createOffer}: TestBackend,
+  backend: TestBackend,
   overrides: Parameters<TestBackend['createOffer']>[0] = {},
 ): Promise<string> {
-  const offer = await createOffer({
+  const offer = await backend.createOffer({
     title: 'Pushed',
     publishedAt: DISTANT_FUTURE,
     ...overrides,
   });
-  await firestore.runTransaction(transaction =>
-    writeContent(firestore, transaction, 'offers', [
-      {...offer, hasEarlyAccess: true},
-    ]),
-  );
+  await grantEarlyAccess(backend, 'offers', offer);
   return offer.id;
 }
 
-async function createSubscriber(
+function createSubscriber(
   backend: TestBackend,
   overrides: Partial<UserProfile> = {},
 ): Promise<TestUser> {
-  const user = await backend.createUser();
-  await getProfileCollection(backend.firestore)
-    .doc(user.uid)
-    .set({
-      userId: user.uid,
-      cityId: 'graz',
-      language: 'de',
-      topics: [],
-      pushCityOffers: true,
-      pushContests: false,
-      pushToken: 'device-token',
-      pushPlatform: 'ios',
-      birthYear: null,
-      ...overrides,
-    });
-  return user;
+  return createUserWithProfile(backend, {pushCityOffers: true, ...overrides});
 }
 
 describe('an offer in early access', () => {

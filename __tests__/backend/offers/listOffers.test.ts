@@ -1,6 +1,6 @@
 import {buildBranch} from '../../support/builders';
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {countReads} from '../catalog/countReads';
+import {countReads} from '../support/countReads';
 import {listTitles} from './listTitles';
 
 describe('listOffers', () => {

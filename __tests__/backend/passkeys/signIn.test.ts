@@ -3,7 +3,8 @@ import {
   createTestBackend,
   type TestUser,
 } from '../../support/testBackend';
-import {collectOutcomes, getTokenUserId} from '../core/inspection';
+import {getTokenUserId} from '../support/inspection';
+import {collectOutcomes} from '../support/outcomes';
 import {
   ANDROID_ORIGIN,
   createSignInRequest,

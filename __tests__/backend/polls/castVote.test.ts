@@ -1,9 +1,7 @@
 import {buildRefusal, DEFAULT_TEST_TIME} from '../../support/testBackend';
-import {
-  countOutcomes,
-  createUsers,
-  HIDDEN_STATES,
-} from '../contests/participationFixtures';
+import {HIDDEN_STATES} from '../support/content';
+import {countOutcomes} from '../support/outcomes';
+import {createUsers} from '../support/users';
 import {createPollFixture} from './pollFixture';
 
 describe('vote', () => {

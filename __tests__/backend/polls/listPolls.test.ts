@@ -1,10 +1,6 @@
 import {buildPoll} from '../../support/builders';
 import {createTestBackend, DEFAULT_TEST_TIME} from '../../support/testBackend';
-import {
-  HIDDEN_STATES,
-  readIdsByPage,
-  saveCopies,
-} from '../contests/participationFixtures';
+import {HIDDEN_STATES, readIdsByPage, saveCopies} from '../support/content';
 import {createPollFixture} from './pollFixture';
 
 describe('listPolls', () => {

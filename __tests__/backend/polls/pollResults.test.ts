@@ -1,5 +1,5 @@
 import {buildRefusal, DEFAULT_TEST_TIME} from '../../support/testBackend';
-import {HIDDEN_STATES} from '../contests/participationFixtures';
+import {HIDDEN_STATES} from '../support/content';
 import {createPollFixture} from './pollFixture';
 
 describe('getPollResults', () => {

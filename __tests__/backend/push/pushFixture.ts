@@ -8,6 +8,7 @@ import {
   type TestBackend,
   type TestUser,
 } from '../../support/testBackend';
+import {buildProfile} from '../support/users';
 import {startRelayServer, type TestRelay} from './relayServer';
 
 export const PUSH_TEXT = {title: 'New in Graz', message: 'Two pizzas for one'};
@@ -52,18 +53,15 @@ export async function createPushFixture(): Promise<PushFixture> {
     editor,
     async createProfiles(profiles) {
       const batch = firestore.batch();
-      for (const overrides of profiles) {
-        batch.set(getProfileCollection(firestore).doc(overrides.userId), {
-          cityId: 'graz',
-          birthYear: null,
-          topics: [],
-          language: 'de',
-          pushCityOffers: true,
-          pushContests: true,
-          pushToken: overrides.userId,
-          pushPlatform: 'ios',
-          ...overrides,
-        });
+      for (const {userId, ...overrides} of profiles) {
+        batch.set(
+          getProfileCollection(firestore).doc(userId),
+          buildProfile(userId, {
+            pushCityOffers: true,
+            pushContests: true,
+            ...overrides,
+          }),
+        );
       }
       await batch.commit();
     },

@@ -1,11 +1,8 @@
 import crypto from 'node:crypto';
 import {buildRefusal} from '../../support/testBackend';
-import {
-  countOutcomes,
-  createUserWithProfile,
-  grantEarlyAccess,
-  HIDDEN_STATES,
-} from '../contests/participationFixtures';
+import {grantEarlyAccess, HIDDEN_STATES} from '../support/content';
+import {countOutcomes} from '../support/outcomes';
+import {createUserWithProfile} from '../support/users';
 import {createRedemptionFixture, EXPIRY_TIME} from './redemptionFixture';
 
 afterEach(() => jest.restoreAllMocks());

@@ -4,7 +4,7 @@ import {
   getRedemptionCollection,
 } from '../../../backend/src/redemptions/redemptionStore';
 import {buildRefusal, DEFAULT_TEST_TIME} from '../../support/testBackend';
-import {countOutcomes} from '../contests/participationFixtures';
+import {countOutcomes} from '../support/outcomes';
 import {createRedemptionFixture, EXPIRY_TIME} from './redemptionFixture';
 
 describe('scanRedemption', () => {

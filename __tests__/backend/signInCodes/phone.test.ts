@@ -1,5 +1,5 @@
 import {buildRefusal, createTestBackend} from '../../support/testBackend';
-import {getTokenUserId} from '../core/inspection';
+import {getTokenUserId} from '../support/inspection';
 import {createSignInFixture} from './signInFixture';
 
 describe('phone sign-in', () => {

@@ -1,5 +1,5 @@
 import {buildRefusal} from '../../support/testBackend';
-import {collectOutcomes} from '../core/inspection';
+import {collectOutcomes} from '../support/outcomes';
 import {buildWrongCode, createSignInFixture} from './signInFixture';
 
 describe('sign-in code limits', () => {

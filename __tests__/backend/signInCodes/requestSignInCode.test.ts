@@ -1,5 +1,5 @@
 import {buildRefusal} from '../../support/testBackend';
-import {dumpDocuments, dumpLogs} from '../core/inspection';
+import {dumpDocuments, dumpLogs} from '../support/inspection';
 import {createSignInFixture, EMAIL} from './signInFixture';
 
 jest.mock('firebase-functions/logger');

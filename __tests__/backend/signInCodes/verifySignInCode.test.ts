@@ -1,5 +1,6 @@
 import {buildRefusal} from '../../support/testBackend';
-import {collectOutcomes, getTokenUserId} from '../core/inspection';
+import {getTokenUserId} from '../support/inspection';
+import {collectOutcomes} from '../support/outcomes';
 import {buildWrongCode, createSignInFixture, EMAIL} from './signInFixture';
 
 describe('verifySignInCode', () => {

@@ -5,7 +5,7 @@ import {
   type TestBackend,
   type TestUser,
 } from '../../support/testBackend';
-import {collectOutcomes} from '../core/inspection';
+import {collectOutcomes} from '../support/outcomes';
 
 let backend: TestBackend;
 let editor: TestUser;

@@ -4,7 +4,7 @@ import {
   type CallableName,
 } from '@zuckerl/contracts';
 import {createTestBackend, type TestUser} from '../../support/testBackend';
-import {collectOutcomes} from '../core/inspection';
+import {collectOutcomes} from '../support/outcomes';
 
 const EDITOR_CALLABLES: CallableName[] = [
   'drawWinners',

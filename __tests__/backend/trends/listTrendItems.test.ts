@@ -1,10 +1,6 @@
 import {buildTrendItem} from '../../support/builders';
 import {createTestBackend} from '../../support/testBackend';
-import {
-  HIDDEN_STATES,
-  readIdsByPage,
-  saveCopies,
-} from '../contests/participationFixtures';
+import {HIDDEN_STATES, readIdsByPage, saveCopies} from '../support/content';
 
 describe('listTrendItems', () => {
   it('lists every topic, newest first, when topics is empty', async () => {

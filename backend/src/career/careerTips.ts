@@ -9,7 +9,7 @@ export async function listCareerTips(
   {cursor}: CallableInput<'listCareerTips'>,
 ): Promise<Page<CareerTip>> {
   const page = await readPage(queryPublished(context, 'careerTips'), {
-    sortField: 'publishedAt',
+    sortFields: ['publishedAt'],
     direction: 'desc',
     cursor,
   });

@@ -1,17 +1,12 @@
 import type {CallableInput, CountedPage, Job} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
-import {omitStorageFields, type StoredContent} from '../content/contentStore';
+import {omitStorageFields} from '../content/contentStore';
 import {
   createNotFoundRefusal,
   queryPublished,
   readPublished,
 } from '../content/visibility';
-import {
-  readSectionedPage,
-  sortSection,
-  type ListSection,
-} from '../contests/sectionPaging';
-import {countDocuments} from '../core/paging';
+import {readCountedPage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 
 export async function listJobs(
@@ -30,16 +25,12 @@ export async function listJobs(
   if (region) {
     query = query.where('region', '==', region);
   }
-  const section: ListSection<StoredContent<'jobs'>> = {
-    query,
+  const page = await readCountedPage(query, {
     sortFields: ['publishedAt', 'validTo'],
     direction: 'desc',
-  };
-  const [page, totalCount] = await Promise.all([
-    readSectionedPage([section], cursor),
-    countDocuments(sortSection(section)),
-  ]);
-  return {...page, items: page.items.map(omitStorageFields), totalCount};
+    cursor,
+  });
+  return {...page, items: page.items.map(omitStorageFields)};
 }
 
 export async function getJob(

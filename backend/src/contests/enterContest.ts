@@ -7,9 +7,8 @@ import {
   type ContestEntry,
 } from '@zuckerl/contracts';
 import {getViennaYear} from '@zuckerl/contracts/viennaTime';
-import {GrpcStatus} from 'firebase-admin/firestore';
+import {tryWrite} from '../core/conditionalWrites';
 import type {CallContext} from '../core/endpoint';
-import {hasErrorCode} from '../core/hasErrorCode';
 import {createRefusal} from '../core/refusal';
 import {readProfile} from '../profiles/profileStore';
 import {readAccessible} from '../push/earlyAccess';
@@ -66,15 +65,11 @@ export async function enterContest(
     createdAt: getCurrentTime().toISOString(),
   };
   validateEntry(entry, contest);
-  try {
-    await document.create(entry);
-  } catch (error) {
-    throw hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)
-      ? createRefusal(
-          'already-entered',
-          `the caller has entered contest ${contestId}`,
-        )
-      : error;
+  if (!(await tryWrite(document.create(entry)))) {
+    throw createRefusal(
+      'already-entered',
+      `the caller has entered contest ${contestId}`,
+    );
   }
   return entry;
 }

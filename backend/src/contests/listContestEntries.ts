@@ -27,7 +27,7 @@ export async function listContestEntries(
 ): Promise<CountedPage<ContestEntrySummary>> {
   const page = await readCountedPage(
     getEntryCollection(firestore).where('userId', '==', caller.userId),
-    {sortField: 'createdAt', direction: 'desc', cursor},
+    {sortFields: ['createdAt'], direction: 'desc', cursor},
   );
   if (page.items.length === 0) {
     return {...page, items: []};

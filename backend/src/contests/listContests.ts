@@ -11,12 +11,12 @@ import {
 } from '../content/contentStore';
 import {queryPublished} from '../content/visibility';
 import type {CallContext} from '../core/endpoint';
+import {readOwnedDocumentsByParent} from '../core/ownedDocuments';
+import {readSectionedPage} from '../core/paging';
 import {readProfile} from '../profiles/profileStore';
 import {isInEarlyAccess, isInPushAudience} from '../push/earlyAccess';
 import {convertToPublicContest} from './contestResponses';
 import {getEntryCollection} from './entryStore';
-import {readOwnDocuments} from './readOwnDocuments';
-import {readSectionedPage} from './sectionPaging';
 
 type ListContext = CallContext<'listContests'>;
 
@@ -24,7 +24,7 @@ async function attachOwnEntries(
   {firestore, caller, getCurrentTime}: ListContext,
   contests: StoredContent<'contests'>[],
 ): Promise<PublicContest[]> {
-  const entries = await readOwnDocuments(
+  const entries = await readOwnedDocumentsByParent(
     getEntryCollection(firestore),
     caller.userId,
     'contestId',

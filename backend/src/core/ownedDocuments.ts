@@ -15,6 +15,31 @@ export async function readOwnedDocuments<Document>(
   return docs.map(document => document.data());
 }
 
+/**
+ * Reads a user's entries or votes for one page of contests or polls, by the value of
+ * `parentField`. An `in` filter takes at most 30 values, which is `PAGE_SIZE`.
+ */
+export async function readOwnedDocumentsByParent<
+  Document extends {userId: string},
+>(
+  collection: CollectionReference<Document>,
+  userId: string | null,
+  parentField: keyof Document & string,
+  parents: {id: string}[],
+): Promise<Map<string, Document>> {
+  if (userId === null || parents.length === 0) {
+    return new Map();
+  }
+  const parentIds = parents.map(parent => parent.id);
+  const {docs} = await collection
+    .where('userId', '==', userId)
+    .where(parentField, 'in', parentIds)
+    .get();
+  return new Map(
+    docs.map(document => [String(document.get(parentField)), document.data()]),
+  );
+}
+
 /** `addWrite` must make the document stop matching `userId`. */
 async function writeOwnedDocuments(
   collection: CollectionReference,

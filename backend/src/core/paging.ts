@@ -4,55 +4,118 @@ import {
   type OrderByDirection,
   type Query,
 } from 'firebase-admin/firestore';
+import type {HttpsError} from 'firebase-functions/https';
 import {createRefusal} from './refusal';
 
-/** `<sort value>|<document id>` */
-const QUERY_CURSOR_PATTERN = /^(.*)\|([A-Za-z0-9][\w-]*)$/;
+/** No instant, date, email address or id contains it. */
+const CURSOR_SEPARATOR = ',';
+/** `<section index>,<one value for each sort field>,<document id>` */
+const QUERY_CURSOR_PATTERN = /^\d,.*,[A-Za-z0-9][\w-]*$/;
 const INDEX_CURSOR_PATTERN = /^\d{1,9}$/;
 
-interface PageOptions<Document> {
-  /** A field that holds a string, such as an instant. */
-  sortField: keyof Document & string;
+interface SortOrder<Document> {
+  /**
+   * Fields that hold a string. They must include every field with an inequality filter:
+   * Firestore would append a missing one after the document id and reject the query.
+   */
+  sortFields: (keyof Document & string)[];
   direction: OrderByDirection;
+}
+
+interface ListSection<Document> extends SortOrder<Document> {
+  query: Query<Document>;
+}
+
+interface PageOptions<Document> extends SortOrder<Document> {
   cursor: string | undefined;
 }
 
-function matchCursor(cursor: string, pattern: RegExp): RegExpExecArray {
-  const match = pattern.exec(cursor);
-  if (!match) {
-    throw createRefusal(
-      'invalid-request',
-      'cursor must be the nextCursor of the previous page',
-      {field: 'cursor'},
-    );
-  }
-  return match;
+function createCursorRefusal(): HttpsError {
+  return createRefusal(
+    'invalid-request',
+    'cursor must be the nextCursor of the previous page',
+    {field: 'cursor'},
+  );
 }
 
-/** Reads one page of `query` with at most `PAGE_SIZE + 1` document reads. */
-export async function readPage<Document>(
+function sortQuery<Document>(
   query: Query<Document>,
-  {sortField, direction, cursor}: PageOptions<Document>,
-): Promise<Page<Document>> {
-  let pageQuery = query
-    .orderBy(sortField, direction)
-    .orderBy(FieldPath.documentId(), direction);
-  if (cursor) {
-    const [, sortValue, documentId] = matchCursor(cursor, QUERY_CURSOR_PATTERN);
-    pageQuery = pageQuery.startAfter(sortValue, documentId);
+  {sortFields, direction}: SortOrder<Document>,
+): Query<Document> {
+  return sortFields.reduce(
+    (sortedQuery, field) => sortedQuery.orderBy(field, direction),
+    query,
+  );
+}
+
+function parseQueryCursor<Document>(
+  cursor: string,
+  sections: ListSection<Document>[],
+): {sectionIndex: number; position: string[]} {
+  const [indexText, ...position] = cursor.split(CURSOR_SEPARATOR);
+  const sectionIndex = Number(indexText);
+  if (
+    !QUERY_CURSOR_PATTERN.test(cursor) ||
+    sections[sectionIndex]?.sortFields.length !== position.length - 1
+  ) {
+    throw createCursorRefusal();
   }
-  const {docs} = await pageQuery.limit(PAGE_SIZE + 1).get();
-  const lastDocument =
-    docs.length > PAGE_SIZE ? docs[PAGE_SIZE - 1] : undefined;
+  return {sectionIndex, position};
+}
+
+async function readSectionRows<Document>(
+  section: ListSection<Document>,
+  sectionIndex: number,
+  position: string[] | undefined,
+): Promise<{item: Document; cursor: string}[]> {
+  const query = sortQuery(section.query, section)
+    .orderBy(FieldPath.documentId(), section.direction)
+    .limit(PAGE_SIZE + 1);
+  const {docs} = await (position ? query.startAfter(...position) : query).get();
+  return docs.map(document => ({
+    item: document.data(),
+    cursor: [
+      sectionIndex,
+      ...section.sortFields.map(field => String(document.get(field))),
+      document.id,
+    ].join(CURSOR_SEPARATOR),
+  }));
+}
+
+/** Reads one page of the concatenated `sections`, with at most `PAGE_SIZE + 1` reads for each. */
+export async function readSectionedPage<Document>(
+  sections: ListSection<Document>[],
+  cursor: string | undefined,
+): Promise<Page<Document>> {
+  const start = cursor ? parseQueryCursor(cursor, sections) : undefined;
+  const startIndex = start?.sectionIndex ?? 0;
+  const rowsBySection = await Promise.all(
+    sections
+      .slice(startIndex)
+      .map((section, offset) =>
+        readSectionRows(
+          section,
+          startIndex + offset,
+          offset === 0 ? start?.position : undefined,
+        ),
+      ),
+  );
+  const rows = rowsBySection.flat();
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    items: docs.slice(0, PAGE_SIZE).map(document => document.data()),
-    nextCursor: lastDocument
-      ? `${String(lastDocument.get(sortField))}|${lastDocument.id}`
-      : null,
+    items: rows.slice(0, PAGE_SIZE).map(row => row.item),
+    nextCursor: lastRow?.cursor ?? null,
   };
 }
 
-/** Firestore bills one read for each 1,000 counted documents. */
+export function readPage<Document>(
+  query: Query<Document>,
+  {cursor, ...sortOrder}: PageOptions<Document>,
+): Promise<Page<Document>> {
+  return readSectionedPage([{query, ...sortOrder}], cursor);
+}
+
+/** Firestore bills one read for each 1,000 index entries that it scans. */
 export async function countDocuments<Document>(
   query: Query<Document>,
 ): Promise<number> {
@@ -66,7 +129,7 @@ export async function readCountedPage<Document>(
   // The count is ordered like the page, so that both use one index.
   const [page, totalCount] = await Promise.all([
     readPage(query, options),
-    countDocuments(query.orderBy(options.sortField, options.direction)),
+    countDocuments(sortQuery(query, options)),
   ]);
   return {...page, totalCount};
 }
@@ -74,11 +137,12 @@ export async function readCountedPage<Document>(
 /** Pages a list that is already in memory. The cursor is the index of the page's first item. */
 export function slicePage<Item>(
   items: Item[],
-  cursor: string | undefined,
+  cursor = '0',
 ): CountedPage<Item> {
-  const startIndex = cursor
-    ? Number(matchCursor(cursor, INDEX_CURSOR_PATTERN)[0])
-    : 0;
+  if (!INDEX_CURSOR_PATTERN.test(cursor)) {
+    throw createCursorRefusal();
+  }
+  const startIndex = Number(cursor);
   const endIndex = startIndex + PAGE_SIZE;
   return {
     items: items.slice(startIndex, endIndex),

@@ -10,7 +10,7 @@ export async function listEntrants(
   const entries = queryEntries(firestore, contestId);
   const [page, excludedCount] = await Promise.all([
     readCountedPage(entries, {
-      sortField: 'createdAt',
+      sortFields: ['createdAt'],
       direction: 'asc',
       cursor,
     }),

@@ -3,12 +3,12 @@ import {
   type CallableInput,
   type PollResults,
 } from '@zuckerl/contracts';
-import {FieldValue, GrpcStatus} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
 import {readPublished} from '../content/visibility';
+import {tryWrite} from '../core/conditionalWrites';
 import type {CallContext} from '../core/endpoint';
-import {hasErrorCode} from '../core/hasErrorCode';
 import {createRefusal} from '../core/refusal';
-import {pickShardId} from '../statistics/shardedCounters';
+import {pickShardId} from '../core/shardedCounters';
 import {calculatePollResults} from './pollResults';
 import {getVoteCounterCollection, readVoteCounts} from './voteCounters';
 import {getVoteDocument} from './voteStore';
@@ -47,12 +47,11 @@ export async function castVote(
     {[optionId]: FieldValue.increment(1)},
     {merge: true},
   );
-  try {
-    await batch.commit();
-  } catch (error) {
-    throw hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)
-      ? createRefusal('already-voted', `the caller has voted in poll ${pollId}`)
-      : error;
+  if (!(await tryWrite(batch.commit()))) {
+    throw createRefusal(
+      'already-voted',
+      `the caller has voted in poll ${pollId}`,
+    );
   }
   // Adding the vote to the counts that were read with the poll saves a round trip.
   voteCounts.set(optionId, (voteCounts.get(optionId) ?? 0) + 1);

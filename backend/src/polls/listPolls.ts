@@ -1,9 +1,9 @@
 import type {CallableInput, Page, PublicPoll} from '@zuckerl/contracts';
 import {omitStorageFields} from '../content/contentStore';
 import {queryPublished} from '../content/visibility';
-import {readOwnDocuments} from '../contests/readOwnDocuments';
-import {readSectionedPage} from '../contests/sectionPaging';
 import type {CallContext} from '../core/endpoint';
+import {readOwnedDocumentsByParent} from '../core/ownedDocuments';
+import {readSectionedPage} from '../core/paging';
 import {getVoteCollection} from './voteStore';
 
 export async function listPolls(
@@ -32,7 +32,7 @@ export async function listPolls(
     ],
     cursor,
   );
-  const votes = await readOwnDocuments(
+  const votes = await readOwnedDocumentsByParent(
     getVoteCollection(firestore),
     caller.userId,
     'pollId',

@@ -116,7 +116,7 @@ export async function listPushCampaigns(
   {cursor}: CallableInput<'listPushCampaigns'>,
 ): Promise<Page<PushCampaign>> {
   const {items, nextCursor} = await readPage(getCampaignCollection(firestore), {
-    sortField: 'createdAt',
+    sortFields: ['createdAt'],
     direction: 'desc',
     cursor,
   });

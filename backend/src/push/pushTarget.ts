@@ -6,8 +6,8 @@ import {
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {
-  getContentCollection,
   readContent,
+  readContentForUpdate,
   writeContent,
 } from '../content/contentStore';
 import {createNotFoundRefusal} from '../content/visibility';
@@ -63,10 +63,12 @@ export async function grantEarlyAccess(
   transaction: Transaction,
   {collectionName, recordId}: PushTarget,
 ): Promise<void> {
-  const document = getContentCollection(firestore, collectionName).doc(
+  const record = await readContentForUpdate(
+    firestore,
+    transaction,
+    collectionName,
     recordId,
   );
-  const record = (await transaction.get(document)).data();
   if (record && !record.hasEarlyAccess) {
     await writeContent(firestore, transaction, collectionName, [
       {...record, hasEarlyAccess: true},

@@ -34,7 +34,7 @@ export async function listRedemptions(
 ): Promise<CountedPage<Redemption>> {
   const page = await readCountedPage(
     getRedemptionCollection(firestore).where('userId', '==', caller.userId),
-    {sortField: 'createdAt', direction: 'desc', cursor},
+    {sortFields: ['createdAt'], direction: 'desc', cursor},
   );
   const currentTime = getCurrentTime();
   return {
@@ -54,7 +54,7 @@ export async function listTodaysScans(
     getRedemptionCollection(firestore)
       .where('partnerId', '==', caller.partnerId)
       .where('usedAt', '>=', dayStart.toISOString()),
-    {sortField: 'usedAt', direction: 'desc', cursor},
+    {sortFields: ['usedAt'], direction: 'desc', cursor},
   );
   return {...page, items: (page.items as UsedRedemption[]).map(convertToScan)};
 }

@@ -7,8 +7,8 @@ import {
 import {FieldValue} from 'firebase-admin/firestore';
 import type {CallContext} from '../core/endpoint';
 import {createRefusal} from '../core/refusal';
+import {pickShardId} from '../core/shardedCounters';
 import {incrementDailyCounter} from '../statistics/dailyCounters';
-import {pickShardId} from '../statistics/shardedCounters';
 import {isRedemptionCode} from './redemptionCode';
 import {convertToScan} from './redemptionResponses';
 import {

@@ -54,7 +54,7 @@ export async function listStaff(
 ): Promise<Page<StaffMember>> {
   const {items, nextCursor} = await readPage(
     getStaffCollection(firestore).where('role', 'in', STAFF_ROLES),
-    {sortField: 'email', direction: 'asc', cursor},
+    {sortFields: ['email'], direction: 'asc', cursor},
   );
   const {users} = await auth.getUsers(items.map(({userId}) => ({uid: userId})));
   const members = await Promise.all(

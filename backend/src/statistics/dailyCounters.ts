@@ -7,8 +7,8 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {getCollection} from '../core/getCollection';
+import {pickShardId} from '../core/shardedCounters';
 import type {StoredRedemption} from '../redemptions/redemptionStore';
-import {pickShardId} from './shardedCounters';
 
 const COUNT_NAMES = ['issuedCount', 'scannedCount'] as const;
 const KEY_SEPARATOR = '|';

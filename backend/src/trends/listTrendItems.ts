@@ -13,7 +13,7 @@ export async function listTrendItems(
     query = query.where('topic', 'in', [...new Set(topics)]);
   }
   const page = await readPage(query, {
-    sortField: 'publishedAt',
+    sortFields: ['publishedAt'],
     direction: 'desc',
     cursor,
   });

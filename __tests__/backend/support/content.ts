@@ -3,49 +3,9 @@ import type {
   ContentInput,
   ContentRecords,
   Page,
-  UserProfile,
 } from '@zuckerl/contracts';
 import {writeContent} from '../../../backend/src/content/contentStore';
-import {getProfileCollection} from '../../../backend/src/profiles/profileStore';
-import type {TestBackend, TestUser} from '../../support/testBackend';
-
-/** Creates up to 1,000 users with one Auth request. Call it once for each backend. */
-export async function createUsers(
-  {auth}: TestBackend,
-  userCount: number,
-): Promise<TestUser[]> {
-  const users = Array.from({length: userCount}, (_, index) => ({
-    uid: `user${index}x`,
-    email: `user${index}@example.com`,
-  }));
-  await auth.importUsers(users);
-  return users.map(user => ({
-    ...user,
-    auth_time: Math.floor(Date.now() / 1000),
-  }));
-}
-
-export async function createUserWithProfile(
-  backend: TestBackend,
-  overrides: Partial<UserProfile>,
-): Promise<TestUser> {
-  const user = await backend.createUser();
-  await getProfileCollection(backend.firestore)
-    .doc(user.uid)
-    .set({
-      userId: user.uid,
-      cityId: 'graz',
-      birthYear: null,
-      topics: [],
-      pushCityOffers: false,
-      pushContests: false,
-      pushToken: `token-${user.uid}`,
-      pushPlatform: 'ios',
-      language: 'de',
-      ...overrides,
-    });
-  return user;
-}
+import type {TestBackend} from '../../support/testBackend';
 
 /** Stores the record as a push before its `publishedAt` does. */
 export async function grantEarlyAccess<Name extends 'offers' | 'contests'>(
@@ -92,21 +52,6 @@ export async function readIdsByPage(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return idsByPage;
-}
-
-/** Counts the calls by outcome: `accepted` or the reason of the refusal. */
-export async function countOutcomes(
-  calls: Promise<unknown>[],
-): Promise<Record<string, number>> {
-  const counts: Record<string, number> = {};
-  for (const result of await Promise.allSettled(calls)) {
-    const outcome =
-      result.status === 'fulfilled'
-        ? 'accepted'
-        : (result.reason as {details: {reason: string}}).details.reason;
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
 }
 
 /** The metadata of each kind of record that no public response may contain. */

@@ -35,15 +35,3 @@ export function getTokenUserId(customToken: string): string {
     JSON.parse(Buffer.from(payload, 'base64url').toString()) as {uid: string}
   ).uid;
 }
-
-/** The refusal reason of each call, or `accepted`. */
-export function collectOutcomes(calls: Promise<unknown>[]): Promise<string[]> {
-  return Promise.all(
-    calls.map(call =>
-      call.then(
-        () => 'accepted',
-        (error: {details: {reason: string}}) => error.details.reason,
-      ),
-    ),
-  );
-}
