@@ -101,13 +101,18 @@ export function CodeVerificationForm({
           }}
         />
       </PublicForm>
-      <Stack direction="row" sx={{justifyContent: 'space-between', my: -1}}>
+      <Stack
+        direction="row"
+        sx={{justifyContent: 'space-between', mx: -2, my: -1}}>
         <Button onClick={onBack}>{translate('common.back')}</Button>
         <Button
           disabled={remainingSeconds > 0}
           loading={resend.isPending}
           onClick={() => resend.mutate(recipient)}
-          sx={{fontVariantNumeric: 'tabular-nums'}}>
+          sx={{
+            fontVariantNumeric: 'tabular-nums',
+            '&:disabled:not(.MuiButton-loading)': {color: 'text.secondary'},
+          }}>
           {remainingSeconds > 0
             ? translate('accountDeletion.code.resendIn', {
                 seconds: remainingSeconds,

@@ -7,7 +7,7 @@ export const accountDeletionMessages = defineMessages({
       description:
         'Melde dich mit dem Zuckerl-Konto an, das du löschen möchtest. Wir fragen danach noch einmal nach.',
       method: 'Anmelden mit',
-      methods: {password: 'Passwort', email: 'E-Mail-Code', phone: 'SMS'},
+      methods: {password: 'Passwort', email: 'E-Mail', phone: 'SMS'},
       continue: 'Weiter',
       scope: {
         deletedTitle: 'Das wird endgültig gelöscht',
@@ -52,7 +52,7 @@ export const accountDeletionMessages = defineMessages({
       description:
         'Sign in to the Zuckerl account that you want to delete. We will ask you to confirm afterwards.',
       method: 'Sign in with',
-      methods: {password: 'Password', email: 'Email code', phone: 'SMS'},
+      methods: {password: 'Password', email: 'Email', phone: 'SMS'},
       continue: 'Continue',
       scope: {
         deletedTitle: 'This is deleted for good',

@@ -106,7 +106,8 @@ export function ScanDialog({
             px: 'max(20px, 50% - 220px)',
             bgcolor: color,
             color: onPrimary,
-            '& .MuiButton-root': {outlineColor: onPrimary},
+            outline: 0,
+            '&& .Mui-focusVisible': {outlineColor: onPrimary},
           },
         },
       }}>

@@ -3,6 +3,7 @@ import type {Scan} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useMessages} from '../../shared/i18n/useMessages';
 
+const LONG_DISCOUNT_LENGTH = 30;
 /** Cuts a notch into the left and the right edge. */
 const NOTCH_MASK =
   'radial-gradient(circle 6px at 6px 50%, transparent 95%, currentColor) -6px 0';
@@ -21,7 +22,7 @@ export function ScannedOffer({offer}: Pick<Scan, 'offer'>): ReactElement {
         textAlign: 'left',
       }}>
       <Typography
-        variant="h2"
+        variant={offer.discountText.length > LONG_DISCOUNT_LENGTH ? 'h4' : 'h2'}
         component="p"
         sx={{
           width: 'fit-content',

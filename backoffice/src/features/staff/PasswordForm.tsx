@@ -1,3 +1,4 @@
+import {LIMITS} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {object, ref, string, type InferType} from 'yup';
@@ -6,10 +7,8 @@ import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {useMessages} from '../../shared/i18n/useMessages';
 
-const MIN_PASSWORD_LENGTH = 8;
-
 const passwordSchema = object({
-  password: string().min(MIN_PASSWORD_LENGTH).required(),
+  password: string().min(LIMITS.minPasswordLength).required(),
   repeatedPassword: string()
     .oneOf([ref('password')])
     .required(),
@@ -47,7 +46,7 @@ export function PasswordForm({
         autoComplete="new-password"
         label={translate('staff.password.label')}
         helperText={translate('fieldRules.minLength', {
-          limit: MIN_PASSWORD_LENGTH,
+          limit: LIMITS.minPasswordLength,
         })}
       />
       <FormTextField

@@ -41,7 +41,7 @@ export function StaffRow({member}: {member: StaffMember}): ReactElement {
           title={member.email}
           caption={[member.partnerName, activity].filter(Boolean).join(' · ')}
         />
-        <Stack direction="row" sx={{gap: 1}}>
+        <Stack direction="row" sx={{width: {xs: '100%', sm: 'auto'}, gap: 1}}>
           {isSelf && <Tag tone="inverse">{translate('staff.self')}</Tag>}
           <Tag tone={member.role === 'editor' ? 'primary' : 'neutral'}>
             {translate(`staff.roles.${member.role}`)}
