@@ -24,6 +24,9 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: jest.requireActual('node:crypto').randomBytes,
 }));
 
+// React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 configure({asyncUtilTimeout: 30_000});
 simulateLayoutEvents();
 trackTimeouts();

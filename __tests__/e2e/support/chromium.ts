@@ -3,6 +3,24 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Replaces Playwright's own list, because Chromium reads only the last --disable-features. */
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // The address bar's popups cost a renderer process for each browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** Keeps Chromium from contacting any server by itself. */
 const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
@@ -10,6 +28,7 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
   '--disable-quic',
   '--no-first-run',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
 ];
 
 function findChromium(): string {
