@@ -22,8 +22,8 @@ export function createSurfaceOverrides(
       defaultProps: {fullWidth: true, maxWidth: 'xs'},
       styleOverrides: {
         root: {'& > .MuiBackdrop-root': {backgroundColor: brand.scrim}},
-        paper: {borderRadius: 28},
-        paperFullScreen: {borderRadius: 0},
+        paper: {width: 'calc(100% - 32px)', margin: 16, borderRadius: 28},
+        paperFullScreen: {width: '100%', margin: 0, borderRadius: 0},
       },
     },
     MuiDialogTitle: {styleOverrides: {root: {padding: '28px 24px 12px'}}},

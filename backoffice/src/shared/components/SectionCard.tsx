@@ -34,7 +34,18 @@ export function SectionCard({
             </Typography>
           )}
         </Box>
-        {actions}
+        {actions && (
+          <Stack
+            direction="row"
+            sx={{
+              alignItems: 'center',
+              flexWrap: 'wrap',
+              gap: 1,
+              maxWidth: '100%',
+            }}>
+            {actions}
+          </Stack>
+        )}
       </Stack>
       <Stack sx={{gap: 2.5}}>{children}</Stack>
     </Card>
