@@ -38,10 +38,11 @@ interface RenderAppOptions extends LaunchOptions {
   preferences?: Partial<Preferences> | null;
 }
 
-async function launchApp(
+/** The services for one launch of the app on `phone`. */
+export async function prepareLaunch(
   phone: TestPhone,
   {path, account}: LaunchOptions,
-): Promise<RunningApp> {
+): Promise<AppServices> {
   await Promise.all(getApps().map(deleteApp));
   const firebaseServices = createEmulatorServices(
     {host: PHONE_HOST, ports: TEST_PORTS},
@@ -60,10 +61,17 @@ async function launchApp(
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path === undefined ? null : `zuckerl://${path}`);
+  return {...phone, ...firebaseServices, operatorLinks};
+}
 
-  render(<App services={{...phone, ...firebaseServices, operatorLinks}} />);
+async function launchApp(
+  phone: TestPhone,
+  options: LaunchOptions,
+): Promise<RunningApp> {
+  const services = await prepareLaunch(phone, options);
+  render(<App services={services} />);
   await screen.findAllByRole(/^(button|tab)$/);
-  return {...phone, authGateway: firebaseServices.authGateway};
+  return {...phone, authGateway: services.authGateway};
 }
 
 /** Renders the whole app against the emulators: by default for a guest in Graz, in English. */

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useIsSmallScreen} from '../hooks/useIsSmallScreen';
 import type {IllustrationName} from '../res/illustrations';
 import {styles} from '../styles/IllustrationScene.styles';
 import {Illustration} from './Illustration';
-
-const SMALL_SCREEN_HEIGHT = 700;
 
 export interface IllustrationSceneProps {
   illustration: IllustrationName;
@@ -19,8 +18,8 @@ export function IllustrationScene({
   accents,
   size: requestedSize,
 }: IllustrationSceneProps): ReactElement {
-  const {height} = useWindowDimensions();
-  const size = requestedSize ?? (height < SMALL_SCREEN_HEIGHT ? 128 : 256);
+  const isSmallScreen = useIsSmallScreen();
+  const size = requestedSize ?? (isSmallScreen ? 128 : 256);
 
   return (
     <View style={styles.outerDisc(size)}>
