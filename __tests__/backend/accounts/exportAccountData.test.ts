@@ -1,3 +1,4 @@
+import {createDrawFixture} from '../draws/drawFixture';
 import {createAccountFixture} from './accountFixture';
 
 describe('exportAccountData', () => {
@@ -19,5 +20,29 @@ describe('exportAccountData', () => {
       votes: [{userId, pollId, optionId: 'bike'}],
       passkeys: [{name: 'iPhone'}],
     });
+  });
+
+  it('hides the exclusion of an entry before the draw', async () => {
+    const {backend, entrants, setExcluded} = await createDrawFixture({
+      entrantCount: 1,
+    });
+
+    await setExcluded(entrants, true);
+
+    await expect(
+      backend.call('exportAccountData', {}, entrants[0]),
+    ).resolves.toMatchObject({contestEntries: [{isExcluded: false}]});
+  });
+
+  it('contains the exclusion of an entry after the draw', async () => {
+    const {backend, entrants, setExcluded, drawWinners} =
+      await createDrawFixture({entrantCount: 2});
+    await setExcluded([entrants[0]], true);
+
+    await drawWinners(1);
+
+    await expect(
+      backend.call('exportAccountData', {}, entrants[0]),
+    ).resolves.toMatchObject({contestEntries: [{isExcluded: true}]});
   });
 });

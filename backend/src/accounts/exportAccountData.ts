@@ -1,6 +1,9 @@
 import type {CallableResponse} from '@zuckerl/contracts';
 import type {UserRecord} from 'firebase-admin/auth';
-import {getEntryCollection} from '../contests/entryStore';
+import type {Firestore} from 'firebase-admin/firestore';
+import {joinContent} from '../content/contentStore';
+import {convertToOwnEntry} from '../contests/contestResponses';
+import {getEntryCollection, type StoredEntry} from '../contests/entryStore';
 import type {CallContext} from '../core/endpoint';
 import {readOwnedDocuments} from '../core/ownedDocuments';
 import {getLastSignInAt, getRoleClaims, hasPassword} from '../core/userRecord';
@@ -26,6 +29,22 @@ function describeAccount(user: UserRecord): Record<string, unknown> {
   };
 }
 
+async function readContestEntries(
+  firestore: Firestore,
+  userId: string,
+): Promise<StoredEntry[]> {
+  const rows = await joinContent(
+    firestore,
+    'contests',
+    await readOwnedDocuments(getEntryCollection(firestore), userId),
+    entry => entry.contestId,
+  );
+  return rows.map(([entry, contest]) => ({
+    ...convertToOwnEntry(entry, contest),
+    notifiedAt: entry.notifiedAt,
+  }));
+}
+
 export async function exportAccountData({
   firestore,
   getCurrentTime,
@@ -45,7 +64,7 @@ export async function exportAccountData({
     readProfile(firestore, userId),
     readOwnedDocuments(getRedemptionCollection(firestore), userId),
     readOwnedDocuments(getQuotaCollection(firestore), userId),
-    readOwnedDocuments(getEntryCollection(firestore), userId),
+    readContestEntries(firestore, userId),
     readOwnedDocuments(getVoteCollection(firestore), userId),
     readOwnedDocuments(getPasskeyCollection(firestore), userId),
     readOwnedDocuments(getDrawCollection(firestore), userId),

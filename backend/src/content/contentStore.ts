@@ -44,6 +44,26 @@ export async function readContent<Name extends ContentCollectionName>(
   ).data();
 }
 
+/** Pairs each item with the record it refers to. Content is never deleted, so the record exists. */
+export async function joinContent<Name extends ContentCollectionName, Item>(
+  firestore: Firestore,
+  collectionName: Name,
+  items: Item[],
+  getRecordId: (item: Item) => string,
+): Promise<[Item, StoredContent<Name>][]> {
+  if (items.length === 0) {
+    return [];
+  }
+  const collection = getContentCollection(firestore, collectionName);
+  const snapshots = await firestore.getAll(
+    ...items.map(item => collection.doc(getRecordId(item))),
+  );
+  return items.map((item, index) => [
+    item,
+    snapshots[index]?.data() as StoredContent<Name>,
+  ]);
+}
+
 /**
  * Reads a record that the transaction will pass to `writeContent`. It locks the collection's version
  * in the same request, so that the read in `writeContent` never waits for a competing transaction.

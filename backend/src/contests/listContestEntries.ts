@@ -4,7 +4,7 @@ import type {
   ContestEntrySummary,
   CountedPage,
 } from '@zuckerl/contracts';
-import {getContentCollection} from '../content/contentStore';
+import {joinContent} from '../content/contentStore';
 import type {CallContext} from '../core/endpoint';
 import {readCountedPage} from '../core/paging';
 import {convertToOwnEntry} from './contestResponses';
@@ -29,17 +29,16 @@ export async function listContestEntries(
     getEntryCollection(firestore).where('userId', '==', caller.userId),
     {sortFields: ['createdAt'], direction: 'desc', cursor},
   );
-  if (page.items.length === 0) {
-    return {...page, items: []};
-  }
-  const contests = getContentCollection(firestore, 'contests');
-  const snapshots = await firestore.getAll(
-    ...page.items.map(entry => contests.doc(entry.contestId)),
+  const rows = await joinContent(
+    firestore,
+    'contests',
+    page.items,
+    entry => entry.contestId,
   );
   return {
     ...page,
-    items: page.items.map((entry, index) =>
-      convertToEntrySummary(entry, snapshots[index]?.data() as Contest),
+    items: rows.map(([entry, contest]) =>
+      convertToEntrySummary(entry, contest),
     ),
   };
 }
