@@ -37,6 +37,7 @@ export interface Redraw {
 
 export interface Draw extends Omit<Redraw, 'reason'> {
   contestId: string;
+  /** A winner whose account was deleted remains, without answer and contact fields. */
   winners: Entrant[];
   redraws: Redraw[];
 }

@@ -1,5 +1,5 @@
 import type {EmptyResponse} from '@zuckerl/contracts';
-import {getEntryCollection} from '../contests/entryStore';
+import {deleteOwnedEntries} from '../contests/deleteOwnedEntries';
 import type {CallContext} from '../core/endpoint';
 import {hasErrorCode} from '../core/hasErrorCode';
 import {
@@ -31,7 +31,6 @@ export async function deleteAccount(
 
   const deletedCollections = [
     getProfileCollection(firestore),
-    getEntryCollection(firestore),
     getVoteCollection(firestore),
     getPasskeyCollection(firestore),
     getChallengeCollection(firestore),
@@ -43,6 +42,7 @@ export async function deleteAccount(
     getDrawCollection(firestore),
   ];
   await Promise.all([
+    deleteOwnedEntries(firestore, userId),
     ...deletedCollections.map(collection =>
       deleteOwnedDocuments(collection, userId),
     ),

@@ -11,7 +11,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {getContentCollection, writeContent} from '../content/contentStore';
+import {readContentForUpdate, writeContent} from '../content/contentStore';
 import {createNotFoundRefusal} from '../content/visibility';
 import {getEntryDocument} from '../contests/entryStore';
 import type {CallContext} from '../core/endpoint';
@@ -69,12 +69,14 @@ async function runDraw(
   contestId: string,
   selectWinners: (transaction: Transaction, contest: Contest) => Promise<void>,
 ): Promise<Draw> {
-  const document = getContentCollection(context.firestore, 'contests').doc(
-    contestId,
-  );
   const drawnContest = await context.firestore.runTransaction(
     async transaction => {
-      const contest = (await transaction.get(document)).data();
+      const contest = await readContentForUpdate(
+        context.firestore,
+        transaction,
+        'contests',
+        contestId,
+      );
       if (!contest) {
         throw createNotFoundRefusal('contests', contestId);
       }
