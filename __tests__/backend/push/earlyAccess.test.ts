@@ -91,4 +91,26 @@ describe('a push before publishedAt', () => {
       backend.saveContent('offers', {...offer, title: 'Edited'}),
     ).resolves.toMatchObject({revision: 2});
   });
+
+  it('keeps the access when the offer is edited before its publication', async () => {
+    await backend.saveContent('offers', {...offer, title: 'Edited'});
+
+    await expect(
+      backend.call('getOffer', {offerId: offer.id}, recipient),
+    ).resolves.toMatchObject({title: 'Edited', isEarlyAccess: true});
+  });
+
+  it('gives no access when the offer is scheduled again after its publication', async () => {
+    backend.setCurrentTime(DISTANT_FUTURE);
+
+    await backend.saveContent('offers', {
+      ...offer,
+      publishedAt: '2099-02-01T00:00:00.000Z',
+      validTo: '2099-03-01',
+    });
+
+    await expect(
+      backend.call('getOffer', {offerId: offer.id}, recipient),
+    ).rejects.toMatchObject(buildRefusal('not-found'));
+  });
 });

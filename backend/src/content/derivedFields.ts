@@ -4,6 +4,7 @@ import type {
   ContentInput,
   ContentRecords,
 } from '@zuckerl/contracts';
+import {getViennaDate} from '@zuckerl/contracts/viennaTime';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {createRefusal} from '../core/refusal';
 import {getVoteCounterCollection} from '../polls/voteCounters';
@@ -14,6 +15,7 @@ interface SaveOperation<Name extends ContentCollectionName> {
   transaction: Transaction;
   input: ContentInput<Name>;
   storedRecord: ContentRecords[Name] | undefined;
+  currentTime: Date;
 }
 
 type FieldDeriver<Name extends ContentCollectionName> = (
@@ -60,6 +62,7 @@ const derivePollFields: FieldDeriver<'polls'> = async ({
   transaction,
   input,
   storedRecord,
+  currentTime,
 }) => {
   const hasVotes =
     storedRecord &&
@@ -82,16 +85,50 @@ const derivePollFields: FieldDeriver<'polls'> = async ({
       {field: 'options', rule: 'locked'},
     );
   }
+  if (input.opensAt > currentTime.toISOString()) {
+    throw createRefusal(
+      'invalid-request',
+      'opensAt must not be in the future once the poll has votes',
+      {field: 'opensAt', rule: 'voted'},
+    );
+  }
   return {options};
+};
+
+const deriveContestFields: FieldDeriver<'contests'> = ({
+  input: {endsAt, drawAt},
+  storedRecord,
+}) => {
+  // The schema compares with the UTC date, because the app cannot load the time zone library.
+  const endDate = getViennaDate(new Date(endsAt));
+  if (drawAt < endDate) {
+    throw createRefusal(
+      'invalid-request',
+      `drawAt must not precede ${endDate}, the date of endsAt in Vienna`,
+      {field: 'drawAt', rule: 'order'},
+    );
+  }
+  const drawnAt = storedRecord?.drawnAt;
+  if (drawnAt && endsAt > drawnAt) {
+    throw createRefusal(
+      'invalid-request',
+      `endsAt must not follow the draw at ${drawnAt}`,
+      {field: 'endsAt', rule: 'drawn'},
+    );
+  }
+  return {drawnAt};
 };
 
 const fieldDerivers: {[Name in ContentCollectionName]?: FieldDeriver<Name>} = {
   offers: deriveOfferFields,
   polls: derivePollFields,
-  contests: ({storedRecord}) => ({drawnAt: storedRecord?.drawnAt}),
+  contests: deriveContestFields,
 };
 
-/** Returns the fields of a record that the server decides instead of the editor. */
+/**
+ * Returns the fields of a record that the server decides instead of the editor. Throws
+ * `invalid-request` for a violation that the collection's schema cannot detect.
+ */
 export async function deriveFields<Name extends ContentCollectionName>(
   collectionName: Name,
   operation: SaveOperation<Name>,

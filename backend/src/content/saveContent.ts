@@ -11,6 +11,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {parseInput} from '../core/parseInput';
 import {createRefusal} from '../core/refusal';
 import type {ServerContext} from '../core/serverContext';
+import {isInEarlyAccess} from '../push/earlyAccess';
 import {
   getContentCollection,
   readContentForUpdate,
@@ -19,8 +20,10 @@ import {
 import {deriveFields} from './derivedFields';
 import {assertDocumentSize, splitIntoBatches} from './writeLimits';
 
+type SaveContext = Pick<ServerContext, 'firestore' | 'getCurrentTime'>;
+
 async function saveRecord<Name extends ContentCollectionName>(
-  firestore: Firestore,
+  {firestore, getCurrentTime}: SaveContext,
   collectionName: Name,
   unvalidatedRecord: object,
 ): Promise<ContentRecords[Name]> {
@@ -44,11 +47,13 @@ async function saveRecord<Name extends ContentCollectionName>(
         `revision is ${String(input.revision)}, but the stored revision is ${storedRecord.revision}`,
       );
     }
+    const currentTime = getCurrentTime();
     const derivedFields = await deriveFields(collectionName, {
       firestore,
       transaction,
       input,
       storedRecord,
+      currentTime,
     });
     const record = {
       ...input,
@@ -57,8 +62,11 @@ async function saveRecord<Name extends ContentCollectionName>(
       revision: (storedRecord?.revision ?? 0) + 1,
     } as ContentRecord as ContentRecords[Name];
     assertDocumentSize(record);
+    // Early access ends at publication; a record that is scheduled again needs a new push.
+    const hasEarlyAccess =
+      storedRecord && isInEarlyAccess(storedRecord, currentTime);
     await writeContent(firestore, transaction, collectionName, [
-      {...record, hasEarlyAccess: storedRecord?.hasEarlyAccess},
+      {...record, hasEarlyAccess},
     ]);
     return record;
   });
@@ -95,13 +103,13 @@ async function copyPartnerNameToOffers(
 }
 
 export async function saveContent(
-  {firestore}: Pick<ServerContext, 'firestore'>,
+  context: SaveContext,
   {collectionName, record}: CallableInput<'saveContent'>,
 ): Promise<ContentRecord> {
   if (collectionName !== 'partners') {
-    return saveRecord(firestore, collectionName, record);
+    return saveRecord(context, collectionName, record);
   }
-  const partner = await saveRecord(firestore, collectionName, record);
-  await copyPartnerNameToOffers(firestore, partner);
+  const partner = await saveRecord(context, collectionName, record);
+  await copyPartnerNameToOffers(context.firestore, partner);
   return partner;
 }

@@ -1,6 +1,7 @@
 import {
   isOfferInCity,
   isPublished,
+  type ContentCollectionName,
   type PushTarget,
   type UserProfile,
 } from '@zuckerl/contracts';
@@ -14,7 +15,7 @@ export type PushableRecord =
 
 /** Whether the record was pushed and its `publishedAt` is still ahead. */
 export function isInEarlyAccess(
-  record: PushableRecord,
+  record: StoredContent<ContentCollectionName>,
   currentTime: Date,
 ): boolean {
   return (
