@@ -1,6 +1,7 @@
 import {
   calendarDateField,
   collectFieldIssues,
+  createListField,
   emailField,
   idField,
   instantField,
@@ -17,6 +18,18 @@ describe('fields', () => {
 
   it.each(['', null])('treats the number %j as absent', value => {
     expect(integerField.validateSync(value)).toBeUndefined();
+  });
+
+  it('replaces a lone surrogate and keeps a complete emoji', () => {
+    expect(textField.validateSync('🍬\ud83c')).toBe('🍬\ufffd');
+  });
+
+  it('casts only one item past the limit of a list', () => {
+    const castItem = jest.fn((item: unknown) => item);
+    const listField = createListField(textField.transform(castItem), 2);
+
+    expect(listField.isValidSync(Array(1_000_000).fill('x'))).toBe(false);
+    expect(castItem).toHaveBeenCalledTimes(3);
   });
 
   it('keeps the number 0', () => {

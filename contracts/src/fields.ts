@@ -3,6 +3,7 @@ import {
   boolean,
   number,
   object,
+  setLocale,
   string,
   type Schema,
   type StringSchema,
@@ -15,6 +16,18 @@ const ID_PATTERN = /^[A-Za-z0-9][A-Za-z0-9_-]*$/;
 const CALENDAR_DATE_PATTERN = /^(19|20)\d\d-\d\d-\d\d$/;
 const INSTANT_PATTERN =
   /^(19|20)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,3})?)?Z$/;
+/** With the `u` flag this matches no complete surrogate pair. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+
+// Yup's own message prints the whole value, however large it is.
+setLocale({mixed: {notType: '${path} must be of type ${type}'}});
+
+/** UTF-8 cannot encode a lone surrogate, such as half of a truncated emoji, so Firestore rejects it. */
+function normalizeText(value: unknown): unknown {
+  return typeof value === 'string'
+    ? value.trim().replace(LONE_SURROGATE_PATTERN, '\ufffd')
+    : value;
+}
 
 function convertBlankToUndefined(
   value: unknown,
@@ -42,7 +55,9 @@ function isInstant(value: unknown): value is string {
 }
 
 /** Trimmed text. A blank or null value counts as absent, in every field below too. */
-export const textField = string().trim().transform(convertBlankToUndefined);
+export const textField = string()
+  .transform(normalizeText)
+  .transform(convertBlankToUndefined);
 export const numberField = number().transform(convertBlankToUndefined);
 export const integerField = numberField.integer();
 export const booleanField = boolean().transform(convertBlankToUndefined);
@@ -94,7 +109,13 @@ export function createListField<Item>(
   itemSchema: Schema<Item>,
   maxLength: number,
 ) {
-  return array(itemSchema).transform(convertBlankToUndefined).max(maxLength);
+  // Yup casts every item before it checks the length. One excess item is enough to fail that check.
+  const dropExcessItems = (value: unknown): unknown =>
+    Array.isArray(value) ? value.slice(0, maxLength + 1) : value;
+  return array(itemSchema)
+    .transform(convertBlankToUndefined)
+    .transform(dropExcessItems)
+    .max(maxLength);
 }
 
 export const emptyRequestSchema = object({});

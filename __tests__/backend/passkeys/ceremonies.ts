@@ -14,21 +14,30 @@ export const PASSKEY_SETTINGS = {
   PASSKEY_ORIGINS: `${WEB_ORIGIN}, ${ANDROID_ORIGIN}`,
 };
 
-export async function registerPasskey(
+export async function createRegistrationRequest(
   backend: TestBackend,
   user: TestUser,
   authenticator: Authenticator,
   overrides?: CeremonyOverrides,
-): Promise<Passkey> {
+): Promise<CallableInput<'finishPasskeyRegistration'>> {
   const {challengeId, optionsJson} = await backend.call(
     'startPasskeyRegistration',
     {},
     user,
   );
   const credentialJson = authenticator.createCredential(optionsJson, overrides);
+  return {challengeId, credentialJson, name: 'iPhone'};
+}
+
+export async function registerPasskey(
+  backend: TestBackend,
+  user: TestUser,
+  authenticator: Authenticator,
+  overrides?: CeremonyOverrides,
+): Promise<Passkey> {
   return backend.call(
     'finishPasskeyRegistration',
-    {challengeId, credentialJson, name: 'iPhone'},
+    await createRegistrationRequest(backend, user, authenticator, overrides),
     user,
   );
 }

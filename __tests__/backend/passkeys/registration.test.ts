@@ -4,7 +4,11 @@ import {
   DEFAULT_TEST_TIME,
   type TestUser,
 } from '../../support/testBackend';
-import {PASSKEY_SETTINGS, registerPasskey} from './ceremonies';
+import {
+  createRegistrationRequest,
+  PASSKEY_SETTINGS,
+  registerPasskey,
+} from './ceremonies';
 import {createAuthenticator, RP_ID} from './softwareAuthenticator';
 
 const INVALID_PASSKEY = buildRefusal('invalid-passkey');
@@ -87,19 +91,14 @@ describe('passkey registration', () => {
   });
 
   it("rejects another account's challenge", async () => {
-    const {challengeId, optionsJson} = await backend.call(
-      'startPasskeyRegistration',
-      {},
+    const request = await createRegistrationRequest(
+      backend,
       await backend.createUser(),
+      createAuthenticator(),
     );
-    const credentialJson = createAuthenticator().createCredential(optionsJson);
 
     await expect(
-      backend.call(
-        'finishPasskeyRegistration',
-        {challengeId, credentialJson, name: 'iPhone'},
-        user,
-      ),
+      backend.call('finishPasskeyRegistration', request, user),
     ).rejects.toMatchObject(INVALID_PASSKEY);
   });
 

@@ -14,14 +14,13 @@ export function parseInput<InputSchema extends AnySchema>(
       // Yup's casts throw a TypeError for a value such as {"toString": 1}.
       throw createRefusal(
         'invalid-request',
-        'the request contains an object where a primitive value is expected',
+        "the request has a key or value that cannot be cast to the callable's schema",
       );
     }
-    const issue = convertToFieldIssue(error);
-    const message =
-      issue.rule === 'typeError'
-        ? `${issue.field || 'the request'} must be of type ${String(error.params?.type)}`
-        : error.message;
-    throw createRefusal('invalid-request', message, issue);
+    throw createRefusal(
+      'invalid-request',
+      error.message,
+      convertToFieldIssue(error),
+    );
   }
 }

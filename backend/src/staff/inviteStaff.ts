@@ -2,6 +2,7 @@ import type {CallableInput, StaffMember} from '@zuckerl/contracts';
 import type {Auth, UserRecord} from 'firebase-admin/auth';
 import type {CallContext} from '../core/endpoint';
 import {hasErrorCode} from '../core/hasErrorCode';
+import {createRefusal} from '../core/refusal';
 import type {FirebaseServices} from '../core/serverContext';
 import {hasPassword} from '../core/userRecord';
 import {assignRole} from './assignRole';
@@ -17,6 +18,13 @@ export async function findOrCreateInvitee(
   try {
     return await auth.createUser({email});
   } catch (error) {
+    if (hasErrorCode(error, 'auth/invalid-email')) {
+      throw createRefusal(
+        'invalid-request',
+        'email must be an address that Firebase Auth accepts',
+        {field: 'email', rule: 'email'},
+      );
+    }
     if (!hasErrorCode(error, 'auth/email-already-exists')) {
       throw error;
     }
