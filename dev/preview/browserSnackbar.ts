@@ -14,7 +14,7 @@ export function showBrowserSnackbar(
     role: 'status',
     textContent: text,
   });
-  snackbar.style.cssText = `position:fixed;inset:auto 12px 24px;display:flex;justify-content:space-between;gap:16px;padding:14px 16px;border-radius:12px;font:14px/20px Roboto,system-ui;background:${colors.inverseSurface};color:${colors.onInverseSurface}`;
+  snackbar.style.cssText = `position:fixed;inset:auto 12px calc(80px + env(safe-area-inset-bottom));display:flex;justify-content:space-between;gap:16px;padding:14px 16px;border-radius:12px;font:14px/20px Roboto,system-ui;background:${colors.inverseSurface};color:${colors.onInverseSurface}`;
 
   if (action) {
     const button = Object.assign(document.createElement('button'), {

@@ -9,6 +9,8 @@ import {darkTheme, lightTheme} from '@/shared/styles/themes';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 7_000;
+/** Clears the tab bar and a sticky footer's button. */
+const BOTTOM_BAR_CLEARANCE = 72;
 
 export function showSnackbar(text: string, action?: SnackbarAction): void {
   const {isDark, colors} = UnistylesRuntime.getTheme();
@@ -18,6 +20,10 @@ export function showSnackbar(text: string, action?: SnackbarAction): void {
   Snackbar.show({
     text,
     numberOfLines: 4,
+    // iOS measures marginBottom from the window's edge; Android adds the system inset itself.
+    marginBottom:
+      BOTTOM_BAR_CLEARANCE +
+      (Platform.OS === 'ios' ? UnistylesRuntime.insets.bottom : 0),
     duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     backgroundColor: colors.inverseSurface,
     textColor: colors.onInverseSurface,

@@ -18,7 +18,7 @@ export function ResultCountRow({
 }: ResultCountRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="label" aria-live="polite">
+      <AppText variant="label" accessibilityLiveRegion="polite">
         {totalCount !== undefined && formatCount(totalCount)}
       </AppText>
       {children}

@@ -16,6 +16,8 @@ interface SegmentedControlProps<Value extends string> {
   onSelect: (value: Value) => void;
   /** A track of 36 points instead of 40. */
   isCompact?: boolean;
+  /** Fills the parent's width. Not for use in a row, which Yoga would fill with it. */
+  isStretched?: boolean;
 }
 
 function SegmentThumb({
@@ -43,6 +45,7 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
   isCompact = false,
+  isStretched = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const [layouts, setLayouts] = useState<
@@ -67,7 +70,7 @@ export function SegmentedControl<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.scrollContent}>
+      contentContainerStyle={isStretched ? styles.scrollContent : undefined}>
       <View
         role="radiogroup"
         aria-label={accessibilityLabel}

@@ -7,6 +7,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useState,
+  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -62,6 +63,18 @@ function SheetBackdrop({
   );
 }
 
+/** VoiceOver ignores the siblings of a modal view, so this wraps the sheet with its backdrop. */
+function SheetContainer({children}: PropsWithChildren): ReactElement {
+  return (
+    <View
+      accessibilityViewIsModal
+      pointerEvents="box-none"
+      style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function PresentedSheet({
   title,
   children,
@@ -94,6 +107,7 @@ function PresentedSheet({
       android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE_TIMING}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={{
         borderRadius: theme.radii.sheet,

@@ -27,7 +27,6 @@ export function StatusMessage({
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       refreshControl={refreshControl}>
       <IllustrationScene {...sceneProps} />
       <View style={styles.text}>

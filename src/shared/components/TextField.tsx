@@ -65,6 +65,7 @@ export function TextField({
   const {colors} = useUnistyles().theme;
   const {SheetTextInput} = useServices();
   const isInSheet = useContext(IsInSheetContext);
+  const [initialValue] = useState(textInputProps.value);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'primary' : 'borderControl';
 
@@ -112,7 +113,7 @@ export function TextField({
           <SheetTextInput
             {...inputProps}
             value={undefined}
-            defaultValue={inputProps.value}
+            defaultValue={initialValue}
           />
         ) : (
           <TextInput ref={ref} {...inputProps} />

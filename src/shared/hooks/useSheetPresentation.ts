@@ -14,7 +14,11 @@ export function useSheetPresentation(
   const modalRef = useRef<BottomSheetModal>(null);
   const [dismissalCount, setDismissalCount] = useState(0);
 
-  useEffect(() => modalRef.current?.present(), [dismissalCount]);
+  useEffect(() => {
+    // The library ignores a keyboard that opened before the modal mounted.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, [dismissalCount]);
 
   // Left to the library, an unmounted modal stays in its portal if it had not started to open,
   // or if the keyboard interrupts its closing animation.

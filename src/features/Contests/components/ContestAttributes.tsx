@@ -1,7 +1,7 @@
 import type {PublicContest} from '@zuckerl/contracts';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {AttributeList, AttributeRow} from '@/shared/components/AttributeList';
 import {TextButton} from '@/shared/components/TextButton';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -17,11 +17,6 @@ export function ContestAttributes({
   const {t} = useTranslation();
   const {formatShortDate, formatTime} = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openConditions(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
 
   return (
     <>
@@ -49,7 +44,7 @@ export function ContestAttributes({
           <TextButton
             label={t('contests.fullConditions')}
             trailingIcon="chevron-right"
-            onPress={openConditions}
+            onPress={() => setIsSheetOpen(true)}
           />
         </View>
       </AttributeList>

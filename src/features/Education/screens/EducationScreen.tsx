@@ -37,6 +37,7 @@ export function EducationScreen({
     <Screen title={t('education.title')} updatedAt={query.updatedAt}>
       <View style={styles.filters}>
         <SegmentedControl
+          isStretched
           accessibilityLabel={t('education.level')}
           options={PROGRAMME_LEVELS.map(value => ({
             value,

@@ -37,7 +37,7 @@ export function ResultBar({
         ) : (
           <AppText
             variant="label"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             maxFontSizeMultiplier={1.5}
             style={styles.countText}>
             {t('offers.count', {

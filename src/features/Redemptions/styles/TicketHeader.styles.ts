@@ -20,5 +20,6 @@ export const styles = StyleSheet.create(theme => ({
     gap: 6,
   },
   badge: {maxWidth: '100%'},
-  names: {flexGrow: 1, flexShrink: 1, flexBasis: 116},
+  // Without flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks.
+  names: {flexGrow: 1, flexBasis: 116},
 }));

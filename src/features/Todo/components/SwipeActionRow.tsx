@@ -71,7 +71,10 @@ export function SwipeActionRow({
           </View>
         )}
       </View>
-      <View style={styles.foreground(offsetSign !== 0)}>{children}</View>
+      {/* A flattened view would be created in the middle of the gesture, when its style changes. */}
+      <View collapsable={false} style={styles.foreground(offsetSign !== 0)}>
+        {children}
+      </View>
     </SwipeRow>
   );
 }
