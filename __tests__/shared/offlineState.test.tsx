@@ -1,6 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {applyRequestTimeout} from '@/shared/utils/applyRequestTimeout';
-import {pressControl, renderApp, setConnected} from '../support/renderApp';
+import {createOffer} from '../support/emulatorBackend';
+import {
+  pressControl,
+  renderApp,
+  setAppState,
+  setConnected,
+} from '../support/renderApp';
 import {createTestPhone} from '../support/testPhone';
 
 describe('the offline state', () => {
@@ -38,6 +44,19 @@ describe('the offline state', () => {
     await waitFor(() =>
       expect(screen.queryByText('Offline')).not.toBeOnTheScreen(),
     );
+  });
+
+  it('reloads a failed list as soon as any other call is answered', async () => {
+    const offer = await createOffer();
+    const phone = createTestPhone();
+    phone.network.setFault('getOffer', 'no-network');
+    await renderApp({phone, path: `offers/${offer.id}/branches`});
+    await screen.findByText('No connection');
+    phone.network.setFault('getOffer', null);
+
+    await setAppState('active');
+
+    expect(await screen.findByText(/Lendplatz 14/)).toBeOnTheScreen();
   });
 });
 

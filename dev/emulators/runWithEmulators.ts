@@ -67,6 +67,8 @@ async function runWithEmulators(): Promise<void> {
       NO_UPDATE_NOTIFIER: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The back office's Vite config imports a TypeScript module, which Vite warns about.
+      VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
       EXPO_PUBLIC_DEV_ENVIRONMENT: environmentName,
       EXPO_PUBLIC_DEV_HOST: host,
     },

@@ -1,21 +1,20 @@
 import {focusManager, useQueryClient} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {AppState} from 'react-native';
+import {useStore} from 'react-redux';
 import {useAppForeground} from '../hooks/useAppForeground';
 import {useServices} from '../services/appServices';
-import {setOffline} from './networkSlice';
+import {selectIsOffline, setOffline} from './networkSlice';
 import {useIsOffline} from './useIsOffline';
-import {useDispatch} from 'react-redux';
 
 const PROBE_INTERVAL_MS = 10_000;
 
-/** Probes the server while the app is offline, and reloads the queries once it answers. */
+/** Probes the server while the app is offline, and reloads the failed queries once it answers. */
 export function useReconnection(): void {
   const {apiClient, onConnectivityChange} = useServices();
-  const dispatch = useDispatch();
+  const store = useStore<Parameters<typeof selectIsOffline>[0]>();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const wasOffline = useRef(false);
 
   function probeServer(): void {
     if (isOffline) {
@@ -25,30 +24,44 @@ export function useReconnection(): void {
   }
   const onProbeDue = useEffectEvent(probeServer);
 
+  const onNetworkChange = useEffectEvent((isConnected: boolean) => {
+    if (!isConnected) {
+      store.dispatch(setOffline(true));
+    } else if (isOffline) {
+      probeServer();
+      void queryClient.invalidateQueries();
+    }
+  });
+
   useAppForeground(probeServer);
 
   useEffect(
-    () =>
-      onConnectivityChange(isConnected => {
-        if (isConnected) {
-          onProbeDue();
-        } else {
-          dispatch(setOffline(true));
-        }
-      }),
-    [dispatch, onConnectivityChange],
+    () => onConnectivityChange(isConnected => onNetworkChange(isConnected)),
+    [onConnectivityChange],
   );
 
   useEffect(() => {
     const timer = isOffline
       ? setInterval(() => onProbeDue(), PROBE_INTERVAL_MS)
       : undefined;
-    if (wasOffline.current && !isOffline) {
-      void queryClient.invalidateQueries(undefined, {cancelRefetch: false});
-    }
-    wasOffline.current = isOffline;
     return () => clearInterval(timer);
-  }, [isOffline, queryClient]);
+  }, [isOffline]);
+
+  // A store subscription, because React does not render an offline state that ends at once.
+  useEffect(() => {
+    let wasOffline = selectIsOffline(store.getState());
+    return store.subscribe(() => {
+      const hasReconnected = wasOffline && !selectIsOffline(store.getState());
+      wasOffline = selectIsOffline(store.getState());
+      if (hasReconnected) {
+        // Reloading the others too would loop for as long as one callable keeps failing.
+        void queryClient.invalidateQueries(
+          {predicate: ({state}) => state.status === 'error'},
+          {cancelRefetch: false},
+        );
+      }
+    });
+  }, [queryClient, store]);
 
   // React Query reloads stale queries on focus, and pauses polling without it.
   useEffect(() => {
