@@ -12,6 +12,7 @@ import {getReactNativePersistence} from 'firebase/auth';
 import {DeviceEventEmitter, Linking, type AppStateStatus} from 'react-native';
 import {App} from '@/App';
 import type {Preferences} from '@/shared/preferences/preferencesSlice';
+import type {AppServices} from '@/shared/services/appServices';
 import type {AuthGateway} from '@/shared/services/authGateway';
 import {QUERY_CACHE_STORAGE_KEY} from '@/store/queryCache';
 import type {EmulatorAccount} from '../../dev/emulators/emulatorClient';
