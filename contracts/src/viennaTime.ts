@@ -33,10 +33,9 @@ export function addCalendarDays(
   calendarDate: string,
   dayCount: number,
 ): string {
-  return lightFormat(
-    addDays(parseViennaTime(calendarDate), dayCount),
-    'yyyy-MM-dd',
-  );
+  const date = new Date(calendarDate);
+  date.setUTCDate(date.getUTCDate() + dayCount);
+  return date.toISOString().slice(0, 10);
 }
 
 /** The wall-clock time in Vienna at `instant`, as YYYY-MM-DDTHH:mm. */

@@ -1,65 +1,75 @@
 import {
   STATISTICS_DAY_COUNT,
   type CodeCounts,
-  type ContentRecords,
+  type Partner,
   type Statistics,
 } from '@zuckerl/contracts';
 import {addCalendarDays, getViennaDate} from '@zuckerl/contracts/viennaTime';
 import type {Firestore} from 'firebase-admin/firestore';
-import {getContentCollection} from '../content/contentStore';
+import {joinContent} from '../content/contentStore';
+import {loadEditorCatalog} from '../content/editorCatalog';
 import type {ServerContext} from '../core/serverContext';
-import {readCodeTotals} from './dailyCounters';
-import {
-  readContestsAwaitingDraw,
-  readOffersEndingSoon,
-} from './editorReminders';
+import {loadCodeTotals} from './codeTotals';
+import {loadContestsAwaitingDraw} from './contestsAwaitingDraw';
+import {loadOffersEndingSoon} from './offersEndingSoon';
 
-const RANKING_LENGTHS = {offers: 10, partners: 200};
+const TOP_OFFER_COUNT = 10;
+const TOP_PARTNER_COUNT = 200;
 
-/** Reads the records with the most issued codes, in descending order. */
-async function readRanking<Name extends keyof typeof RANKING_LENGTHS>(
-  firestore: Firestore,
-  collectionName: Name,
-  countsById: Map<string, CodeCounts>,
-): Promise<{record: ContentRecords[Name]; counts: CodeCounts}[]> {
-  const ranking = [...countsById]
-    .sort(
-      ([, first], [, second]) =>
-        second.issuedCount - first.issuedCount ||
-        second.scannedCount - first.scannedCount,
-    )
-    .slice(0, RANKING_LENGTHS[collectionName]);
-  if (ranking.length === 0) {
-    return [];
-  }
-  const collection = getContentCollection(firestore, collectionName);
-  const snapshots = await firestore.getAll(
-    ...ranking.map(([recordId]) => collection.doc(recordId)),
+function compareMostIssuedFirst(first: CodeCounts, second: CodeCounts): number {
+  return (
+    second.issuedCount - first.issuedCount ||
+    second.scannedCount - first.scannedCount
   );
-  // Content is archived and never deleted, so every counted record exists.
-  return ranking.map(([, counts], index) => ({
-    record: snapshots[index]?.data() as ContentRecords[Name],
-    counts,
+}
+
+async function readTopOffers(
+  firestore: Firestore,
+  countsByOfferId: Map<string, CodeCounts>,
+): Promise<Statistics['topOffers']> {
+  const ranking = [...countsByOfferId]
+    .sort(([, first], [, second]) => compareMostIssuedFirst(first, second))
+    .slice(0, TOP_OFFER_COUNT)
+    .map(([offerId, counts]) => ({offerId, ...counts}));
+  const rows = await joinContent(
+    firestore,
+    'offers',
+    ranking,
+    ({offerId}) => offerId,
+  );
+  return rows.map(([counts, {title, partnerName}]) => ({
+    ...counts,
+    title,
+    partnerName,
   }));
+}
+
+function rankPartners(
+  partners: readonly Partner[],
+  countsByPartnerId: Map<string, CodeCounts>,
+): Statistics['partners'] {
+  return partners
+    .flatMap(({id, name}) => {
+      const counts = countsByPartnerId.get(id);
+      return counts ? {partnerId: id, name, ...counts} : [];
+    })
+    .sort(compareMostIssuedFirst)
+    .slice(0, TOP_PARTNER_COUNT);
 }
 
 export async function getStatistics(
   context: ServerContext,
 ): Promise<Statistics> {
   const {firestore, getCurrentTime} = context;
-  const firstDate = addCalendarDays(
-    getViennaDate(getCurrentTime()),
-    1 - STATISTICS_DAY_COUNT,
-  );
-  const [totals, offersEndingSoon, contestsAwaitingDraw] = await Promise.all([
-    readCodeTotals(firestore, firstDate),
-    readOffersEndingSoon(context),
-    readContestsAwaitingDraw(context),
-  ]);
-  const [offerRanking, partnerRanking] = await Promise.all([
-    readRanking(firestore, 'offers', totals.byOfferId),
-    readRanking(firestore, 'partners', totals.byPartnerId),
-  ]);
+  const currentDate = getViennaDate(getCurrentTime());
+  const firstDate = addCalendarDays(currentDate, 1 - STATISTICS_DAY_COUNT);
+  const [totals, partnerCatalog, offersEndingSoon, contestsAwaitingDraw] =
+    await Promise.all([
+      loadCodeTotals(firestore, firstDate, currentDate),
+      loadEditorCatalog(context, 'partners'),
+      loadOffersEndingSoon(context),
+      loadContestsAwaitingDraw(context),
+    ]);
   return {
     days: Array.from({length: STATISTICS_DAY_COUNT}, (_, dayIndex) => {
       const date = addCalendarDays(firstDate, dayIndex);
@@ -70,17 +80,8 @@ export async function getStatistics(
         ...totals.byDate.get(date),
       };
     }),
-    topOffers: offerRanking.map(({record, counts}) => ({
-      offerId: record.id,
-      title: record.title,
-      partnerName: record.partnerName,
-      ...counts,
-    })),
-    partners: partnerRanking.map(({record, counts}) => ({
-      partnerId: record.id,
-      name: record.name,
-      ...counts,
-    })),
+    topOffers: await readTopOffers(firestore, totals.byOfferId),
+    partners: rankPartners(partnerCatalog.getRecords(), totals.byPartnerId),
     offersEndingSoon,
     contestsAwaitingDraw,
   };
