@@ -5,6 +5,7 @@ import {createRefusal} from '../core/refusal';
 const MAX_RECORD_BYTE_COUNT = 900_000;
 /** Firestore allows 10 MiB in a transaction, index entries included. */
 const MAX_BATCH_BYTE_COUNT = 2_000_000;
+/** Bounds the index entries of small records; Firestore does not limit the number of writes. */
 const MAX_BATCH_RECORD_COUNT = 500;
 
 function getByteCount(record: object): number {

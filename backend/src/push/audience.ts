@@ -9,7 +9,7 @@ import {getProfileCollection} from '../profiles/profileStore';
 
 /** FCM accepts at most 500 messages in one request. */
 const PUSH_BATCH_SIZE = 500;
-/** Firestore's limit for the values of an `in` filter. */
+/** Firestore allows 30 `in` values, and 100 filters and sort orders; each city counts as 3 filters. */
 const MAX_IN_VALUE_COUNT = 30;
 
 export interface Audience extends Pick<PushTarget, 'collectionName'> {
