@@ -58,7 +58,10 @@ async function readRedeemableOffer(
   return offer;
 }
 
-function buildRedemption(offer: Offer, currentTime: Date): StoredRedemption {
+export function buildRedemption(
+  offer: Offer,
+  currentTime: Date,
+): StoredRedemption {
   const {partnerName, title, discountText, category, imageUrl, conditions} =
     offer;
   return {
