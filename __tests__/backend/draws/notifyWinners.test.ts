@@ -1,6 +1,8 @@
 import {buildRefusal} from '../../support/testBackend';
 import {CLOSING_TIME, createDrawFixture} from './drawFixture';
 
+jest.mock('firebase-functions/logger');
+
 describe('winner mails', () => {
   it.each([
     {language: 'de', subject: 'Du hast gewonnen: Ski weekend'},
