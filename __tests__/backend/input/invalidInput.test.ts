@@ -55,18 +55,19 @@ describe('request validation', () => {
 
   it('rejects a slash in every id and names the field', async () => {
     const {validCalls, sendCall} = await createCallableFixture();
-    expect.hasAssertions();
-
-    for (const call of replaceEachField(validCalls, 'a/b')) {
+    const idCalls = replaceEachField(validCalls, 'a/b').flatMap(call => {
       const fieldName = ID_PATH_PATTERN.exec(call.fieldPath)?.[1];
-      if (fieldName) {
-        await expect(sendCall(call)).rejects.toMatchObject(
-          buildRefusal('invalid-request', {
-            field: expect.stringContaining(fieldName),
-            rule: 'matches',
-          }),
-        );
-      }
+      return fieldName ? {call, fieldName} : [];
+    });
+
+    expect.hasAssertions();
+    for (const {call, fieldName} of idCalls) {
+      await expect(sendCall(call)).rejects.toMatchObject(
+        buildRefusal('invalid-request', {
+          field: expect.stringContaining(fieldName),
+          rule: 'matches',
+        }),
+      );
     }
   });
 
