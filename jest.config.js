@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Local times in tests are Vienna times on every machine.
 process.env.TZ = 'Europe/Vienna';
 // Lets the real Firebase SDK reach the emulators through Node's fetch.
@@ -79,5 +81,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The tests wait for the emulators much of the time, so every core gets a worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
 };

@@ -45,7 +45,7 @@ describe('selectPersistedQueries', () => {
     ]);
   });
 
-  it('keeps the unfiltered list and the two most recent filters', () => {
+  it('keeps the unfiltered list and the last filter', () => {
     const filteredKeys = ['food', 'sport', 'cinema'].map(category =>
       buildOffersKey({category}),
     );
@@ -55,7 +55,6 @@ describe('selectPersistedQueries', () => {
     expect(queries.map(query => query.queryKey)).toEqual([
       buildOffersKey(),
       buildOffersKey({category: 'cinema'}),
-      buildOffersKey({category: 'sport'}),
     ]);
   });
 

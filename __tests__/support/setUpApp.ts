@@ -2,6 +2,7 @@ import '@/shared/styles/unistyles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cleanup, configure} from '@testing-library/react-native';
 import {AppState, DeviceEventEmitter, Linking} from 'react-native';
+import {disableKeepAlive} from './disableKeepAlive';
 import {archiveCreatedContent} from './emulatorBackend';
 import {simulateLayoutEvents} from './standIns/layoutEvents';
 import {cancelPendingTimeouts, trackTimeouts} from './standIns/pendingTimeouts';
@@ -28,6 +29,7 @@ jest.mock('expo-crypto', () => ({
 Error.stackTraceLimit = 10;
 
 configure({asyncUtilTimeout: 30_000});
+disableKeepAlive();
 simulateLayoutEvents();
 trackTimeouts();
 

@@ -19,8 +19,7 @@ const UNPERSISTED_CALLABLES: CallableName[] = ['getProfile', 'getRedemption'];
 /** In order of precedence, with the number of most recent queries kept for each callable. */
 const RETENTION_CLASSES = {
   unfilteredList: {precedence: 0, maxCount: 1},
-  // One for the list's screen and one for Home.
-  filteredList: {precedence: 1, maxCount: 2},
+  filteredList: {precedence: 1, maxCount: 1},
   detail: {precedence: 2, maxCount: 30},
 };
 
