@@ -77,11 +77,22 @@ function buildJobs(
   context: DemoContext,
 ): ContentInput<'jobs'>[] {
   const {employerByRegion, publishDay, endDay, ...fields} = job;
-  return Object.entries(employerByRegion).map(([region, employer]) => {
+  return Object.entries(employerByRegion).map(([region, employer], index) => {
     const id = createSlug(`${job.id} ${region}`);
     return {
       ...fields,
-      ...buildMetadata({...job, id}, context),
+      // One day apart, so that a job's regional copies are not listed together.
+      ...buildMetadata(
+        {
+          ...job,
+          id,
+          publishDay:
+            publishDay !== null && publishDay <= 0
+              ? publishDay - index
+              : publishDay,
+        },
+        context,
+      ),
       employer,
       region: region as FederalState,
       applyUrl: `https://example.com/jobs/${id}`,
