@@ -5,6 +5,7 @@ export const fieldRuleMessages = defineMessages({
     fieldRules: {
       austria: 'Dieser Punkt liegt außerhalb Österreichs.',
       date: 'Gib ein gültiges Datum ein.',
+      drawn: 'Die Ziehung war schon. Das Ende darf nicht danach liegen.',
       email: 'Gib eine gültige E-Mail-Adresse ein.',
       future: 'Wähl einen Zeitpunkt in der Zukunft.',
       instant: 'Gib ein gültiges Datum mit Uhrzeit ein.',
@@ -22,14 +23,18 @@ export const fieldRuleMessages = defineMessages({
       order: 'Darf nicht vor dem vorherigen Wert liegen.',
       postcode: 'Eine Postleitzahl hat 4 Ziffern.',
       required: 'Diese Angabe fehlt noch.',
+      size: 'Das sind zu viele Daten für ein Angebot. Teil die Filialen auf.',
       typeError: 'Dieser Wert ist ungültig.',
       url: 'Gib einen Link ein, der mit https:// oder http:// beginnt.',
+      voted:
+        'Es gibt schon Stimmen. Der Beginn darf nicht in der Zukunft liegen.',
     },
   },
   en: {
     fieldRules: {
       austria: 'This point is outside Austria.',
       date: 'Enter a valid date.',
+      drawn: 'The draw has taken place. The end cannot be after it.',
       email: 'Enter a valid email address.',
       future: 'Choose a time in the future.',
       instant: 'Enter a valid date and time.',
@@ -46,8 +51,10 @@ export const fieldRuleMessages = defineMessages({
       order: 'Must not come before the previous value.',
       postcode: 'A postcode has 4 digits.',
       required: 'This is required.',
+      size: 'That is too much data for one offer. Split up the branches.',
       typeError: 'This value is not valid.',
       url: 'Enter a link that starts with https:// or http://.',
+      voted: 'People have already voted. The start cannot be in the future.',
     },
   },
 });
