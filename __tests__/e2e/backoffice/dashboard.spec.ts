@@ -2,6 +2,7 @@ import {createOffer} from '../../support/emulatorBackend';
 import {findSeriousViolations} from '../support/accessibility';
 import {stubCallable} from '../support/callableFaults';
 import {expect, test} from '../support/test';
+import {BACKOFFICE_URL} from '../support/urls';
 import {openAsEditor} from './contentPages';
 import {closeContest, createContest} from './drawPages';
 import {issueCode} from './scannerPage';
@@ -38,6 +39,17 @@ test('leads to a contest that awaits its draw', async ({page}) => {
     .click();
 
   await expect(page.getByRole('heading', {name: contest.title})).toBeVisible();
+});
+
+test('opens another page while the chart shows a tooltip', async ({page}) => {
+  await issueCode(await createOffer());
+  await openAsEditor(page, '/');
+  await page.getByRole('application', {name: 'Codes per day'}).hover();
+  await expect(page.getByRole('status')).toContainText('Codes issued');
+
+  await page.goto(`${BACKOFFICE_URL}/#/staff`);
+
+  await expect(page.getByRole('heading', {name: 'Staff'})).toBeVisible();
 });
 
 test('has no serious accessibility violation', async ({page}) => {

@@ -30,6 +30,7 @@ export function DailyCodeChart({days}: Pick<Statistics, 'days'>): ReactElement {
       fill: brand.primary,
     },
   ];
+  const labelledDays = days.map(day => ({...day, label: formatDate(day.date)}));
 
   if (days.every(day => day.issuedCount === 0)) {
     return (
@@ -65,17 +66,12 @@ export function DailyCodeChart({days}: Pick<Statistics, 'days'>): ReactElement {
         responsive
         width="100%"
         height={260}
-        data={days}
+        data={labelledDays}
         barGap={0}
         barCategoryGap="16%"
         aria-label={title}>
         <CartesianGrid vertical={false} stroke={brand.divider} />
-        <XAxis
-          {...axisProps}
-          dataKey="date"
-          minTickGap={48}
-          tickFormatter={formatDate}
-        />
+        <XAxis {...axisProps} dataKey="label" minTickGap={48} />
         <YAxis
           {...axisProps}
           width="auto"
@@ -85,7 +81,6 @@ export function DailyCodeChart({days}: Pick<Statistics, 'days'>): ReactElement {
         <Tooltip
           separator=": "
           cursor={{fill: brand.surfaceMuted, strokeWidth: 0}}
-          labelFormatter={date => formatDate(String(date))}
           formatter={count => formatNumber(Number(count))}
           contentStyle={{
             border: 0,

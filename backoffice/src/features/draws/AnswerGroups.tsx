@@ -1,4 +1,4 @@
-import {Box, Checkbox, LinearProgress, Stack, Typography} from '@mui/material';
+import {Box, LinearProgress, Stack, Typography} from '@mui/material';
 import type {Entrant} from '@zuckerl/contracts';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
@@ -10,6 +10,7 @@ import {Tag} from '../../shared/components/Tag';
 import {useFormatters} from '../../shared/i18n/formatters';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {groupAnswers, type AnswerGroup} from './groupAnswers';
+import {SelectionCheckbox} from './SelectionCheckbox';
 import type {EntrySelection} from './useEntrySelection';
 
 interface AnswerGroupsProps {
@@ -48,7 +49,7 @@ function AnswerOption({
           : 'brand.background',
         cursor: 'pointer',
       }}>
-      <Checkbox {...checkboxProps} />
+      <SelectionCheckbox {...checkboxProps} />
       <Typography component="span" sx={{flex: 1, overflowWrap: 'anywhere'}}>
         {answer || translate('draws.answers.missing')}
       </Typography>

@@ -1,7 +1,6 @@
 import ErrorOutline from '@mui/icons-material/ErrorOutline';
 import Verified from '@mui/icons-material/Verified';
 import {
-  Checkbox,
   Stack,
   Table,
   TableBody,
@@ -17,6 +16,7 @@ import {Tag} from '../../shared/components/Tag';
 import {useFormatters} from '../../shared/i18n/formatters';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {describeContact, describeVerification} from './describeContact';
+import {SelectionCheckbox} from './SelectionCheckbox';
 import type {EntrySelection} from './useEntrySelection';
 
 interface EntryTableProps {
@@ -62,11 +62,9 @@ export function EntryTable({
         <TableHead>
           <TableRow>
             <TableCell padding="checkbox">
-              <Checkbox
+              <SelectionCheckbox
                 {...selection.getCheckboxProps(entries)}
-                slotProps={{
-                  input: {'aria-label': translate('draws.selection.page')},
-                }}
+                label={translate('draws.selection.page')}
               />
             </TableCell>
             <TableCell>{translate('draws.columns.contact')}</TableCell>
@@ -82,11 +80,9 @@ export function EntryTable({
           {entries.map(entry => (
             <TableRow key={entry.id} hover>
               <TableCell padding="checkbox">
-                <Checkbox
+                <SelectionCheckbox
                   {...selection.getCheckboxProps([entry])}
-                  slotProps={{
-                    input: {'aria-label': describeContact(translate, entry)},
-                  }}
+                  label={describeContact(translate, entry)}
                 />
               </TableCell>
               <TableCell sx={{fontWeight: 600}}>

@@ -97,7 +97,9 @@ export function RowTable({
                 {translate('imports.rows.number')}
               </TableCell>
               <TableCell>{translate('imports.rows.record')}</TableCell>
-              <TableCell>{translate('imports.rows.check')}</TableCell>
+              <TableCell sx={{width: '42%'}}>
+                {translate('imports.rows.check')}
+              </TableCell>
             </TableRow>
           </TableHead>
           <TableBody>
