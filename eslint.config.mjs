@@ -24,6 +24,7 @@ const importZones = [
   },
   {target: './backend', from: [...TOOLING, './src', './backoffice']},
   {target: './backoffice', from: [...TOOLING, './src', './backend']},
+  {target: './backoffice/src/shared', from: './backoffice/src/features'},
   {target: './dev', from: ['./bench', './__tests__']},
   {
     target: [...APP_SHELL, './src/features', './src/shared'],

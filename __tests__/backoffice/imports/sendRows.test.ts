@@ -55,13 +55,11 @@ it('counts every row as created, duplicate or rejected', async () => {
     record: {},
     issues: [{field: 'title', rule: 'required'}],
   });
-  const respond = jest
-    .fn()
-    .mockResolvedValue({
-      createdCount: 1,
-      duplicateCount: 1,
-      rejectedRows: [{rowNumber: 3, field: 'type', rule: 'oneOf'}],
-    });
+  const respond = jest.fn().mockResolvedValue({
+    createdCount: 1,
+    duplicateCount: 1,
+    rejectedRows: [{rowNumber: 3, field: 'type', rule: 'oneOf'}],
+  });
 
   const result = await sendRows(
     createStubApi(respond),

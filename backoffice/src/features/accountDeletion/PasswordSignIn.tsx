@@ -1,23 +1,18 @@
 import {useMutation} from '@tanstack/react-query';
-import {emailField} from '@zuckerl/contracts';
 import {signInWithEmailAndPassword} from 'firebase/auth';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {object, string, type InferType} from 'yup';
 import {useFirebaseAuth} from '../../shared/api/servicesContext';
 import {ErrorAlert} from '../../shared/components/ErrorAlert';
+import {
+  credentialsSchema,
+  type Credentials,
+} from '../../shared/forms/credentialsSchema';
 import {FormTextField} from '../../shared/forms/FormTextField';
 import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {signInTemporarily, type VerifiedAccount} from './verifiedAccount';
-
-const credentialsSchema = object({
-  email: emailField.required(),
-  password: string().required(),
-});
-
-type Credentials = InferType<typeof credentialsSchema>;
 
 export function PasswordSignIn({
   onSignIn,

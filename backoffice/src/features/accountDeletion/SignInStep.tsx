@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useCallableQuery} from '../../shared/api/useCallable';
 import {PublicPage} from '../../shared/components/PublicPage';
-import {SegmentedControl} from '../content/fields/SegmentedControl';
+import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {CodeSignIn} from './CodeSignIn';
 import {DeletionScope} from './DeletionScope';

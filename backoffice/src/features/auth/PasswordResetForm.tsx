@@ -1,14 +1,15 @@
-import {Alert, Button, Stack} from '@mui/material';
+import {Alert, Button} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
 import {emailField, type Language} from '@zuckerl/contracts';
 import {FirebaseError} from 'firebase/app';
 import {sendPasswordResetEmail, type Auth} from 'firebase/auth';
 import type {ReactElement} from 'react';
-import {FormProvider, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {object} from 'yup';
 import {useFirebaseAuth} from '../../shared/api/servicesContext';
 import {PublicPage} from '../../shared/components/PublicPage';
 import {FormTextField} from '../../shared/forms/FormTextField';
+import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {describeError} from '../../shared/i18n/describeErrors';
 import {useLanguage, useMessages} from '../../shared/i18n/useMessages';
@@ -68,32 +69,22 @@ export function PasswordResetForm({
       {error && (
         <Alert severity="error">{describeError(translate, error)}</Alert>
       )}
-      <FormProvider {...form}>
-        <Stack
-          component="form"
-          noValidate
-          onSubmit={form.handleSubmit(({email}) => sendLink(email))}
-          sx={{gap: 2}}>
-          <FormTextField
-            name="email"
-            type="email"
-            autoComplete="username"
-            autoFocus
-            label={translate('common.email')}
-          />
-          <Button
-            type="submit"
-            variant="contained"
-            size="large"
-            loading={isPending}
-            sx={{mt: 1}}>
-            {translate('auth.reset.send')}
-          </Button>
-          <Button onClick={() => onBack(form.getValues('email'))}>
-            {translate('auth.reset.back')}
-          </Button>
-        </Stack>
-      </FormProvider>
+      <PublicForm
+        form={form}
+        submitLabel={translate('auth.reset.send')}
+        isPending={isPending}
+        onSubmit={({email}) => sendLink(email)}>
+        <FormTextField
+          name="email"
+          type="email"
+          autoComplete="username"
+          autoFocus
+          label={translate('common.email')}
+        />
+      </PublicForm>
+      <Button onClick={() => onBack(form.getValues('email'))}>
+        {translate('auth.reset.back')}
+      </Button>
     </PublicPage>
   );
 }

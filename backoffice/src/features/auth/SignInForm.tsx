@@ -1,23 +1,21 @@
-import {Alert, Button, Stack} from '@mui/material';
+import {Alert, Button} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
-import {emailField, getErrorReason} from '@zuckerl/contracts';
+import {getErrorReason} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useLogin} from 'react-admin';
-import {FormProvider, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useSearchParams} from 'react-router-dom';
-import {object, string} from 'yup';
 import {PublicPage} from '../../shared/components/PublicPage';
+import {
+  credentialsSchema,
+  type Credentials,
+} from '../../shared/forms/credentialsSchema';
 import {FormTextField} from '../../shared/forms/FormTextField';
+import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {describeError} from '../../shared/i18n/describeErrors';
 import {useMessages} from '../../shared/i18n/useMessages';
-import type {Credentials} from './authProvider';
 import {SIGN_OUT_REASONS} from './staffSession';
-
-const credentialsSchema = object({
-  email: emailField.required(),
-  password: string().required(),
-});
 
 interface SignInFormProps {
   initialEmail: string;
@@ -63,38 +61,28 @@ export function SignInForm({
             : describeError(translate, error)}
         </Alert>
       )}
-      <FormProvider {...form}>
-        <Stack
-          component="form"
-          noValidate
-          onSubmit={form.handleSubmit(credentials => signIn(credentials))}
-          sx={{gap: 2}}>
-          <FormTextField
-            name="email"
-            type="email"
-            autoComplete="username"
-            autoFocus
-            label={translate('common.email')}
-          />
-          <FormTextField
-            name="password"
-            type="password"
-            autoComplete="current-password"
-            label={translate('common.password')}
-          />
-          <Button
-            type="submit"
-            variant="contained"
-            size="large"
-            loading={isPending}
-            sx={{mt: 1}}>
-            {translate('auth.signIn')}
-          </Button>
-          <Button onClick={() => onForgotPassword(form.getValues('email'))}>
-            {translate('auth.forgotPassword')}
-          </Button>
-        </Stack>
-      </FormProvider>
+      <PublicForm
+        form={form}
+        submitLabel={translate('auth.signIn')}
+        isPending={isPending}
+        onSubmit={signIn}>
+        <FormTextField
+          name="email"
+          type="email"
+          autoComplete="username"
+          autoFocus
+          label={translate('common.email')}
+        />
+        <FormTextField
+          name="password"
+          type="password"
+          autoComplete="current-password"
+          label={translate('common.password')}
+        />
+      </PublicForm>
+      <Button onClick={() => onForgotPassword(form.getValues('email'))}>
+        {translate('auth.forgotPassword')}
+      </Button>
     </PublicPage>
   );
 }

@@ -1,11 +1,7 @@
 import {ApiError, type ApiClient} from '@zuckerl/contracts';
 import {signInWithEmailAndPassword, signOut, type Auth} from 'firebase/auth';
 import type {AuthProvider} from 'react-admin';
-
-export interface Credentials {
-  email: string;
-  password: string;
-}
+import type {Credentials} from '../../shared/forms/credentialsSchema';
 
 export function createAuthProvider(auth: Auth, api: ApiClient): AuthProvider {
   return {

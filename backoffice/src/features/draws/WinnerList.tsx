@@ -1,4 +1,4 @@
-import {Box, Button, Typography} from '@mui/material';
+import {Box, Button} from '@mui/material';
 import type {Draw, Entrant} from '@zuckerl/contracts';
 import {useState, type ReactElement} from 'react';
 import {DividedList} from '../../shared/components/DividedList';
@@ -30,9 +30,13 @@ function buildExportRows(translate: Translate, winners: Entrant[]): string[][] {
   ];
 }
 
-function MailStatusTag({winner}: {winner: Entrant}): ReactElement {
+function MailStatusTag({winner}: {winner: Entrant}): ReactElement | null {
   const translate = useMessages();
 
+  const isAccountDeleted = !winner.email && !winner.phoneNumber;
+  if (isAccountDeleted) {
+    return null;
+  }
   if (winner.notifiedAt) {
     return <Tag tone="success">{translate('draws.winners.mailed')}</Tag>;
   }
@@ -61,34 +65,25 @@ export function WinnerList({draw}: {draw: Draw}): ReactElement {
         />
       }>
       <UnsentMailAlert draw={draw} />
-      {draw.winners.length === 0 ? (
-        <Typography color="textSecondary">
-          {translate('draws.winners.empty')}
-        </Typography>
-      ) : (
-        <DividedList>
-          {draw.winners.map(winner => (
-            <Box component="li" key={winner.id} sx={{flexWrap: 'wrap'}}>
-              <img src={trophyUrl} alt="" width={40} height={40} />
-              <RowText
-                title={describeContact(translate, winner)}
-                caption={[
-                  describeVerification(translate, winner),
-                  winner.answer,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-              />
-              <MailStatusTag winner={winner} />
-              <Button
-                size="small"
-                onClick={() => setReplacedUserId(winner.userId)}>
-                {translate('draws.redraw.start')}
-              </Button>
-            </Box>
-          ))}
-        </DividedList>
-      )}
+      <DividedList>
+        {draw.winners.map(winner => (
+          <Box component="li" key={winner.id} sx={{flexWrap: 'wrap'}}>
+            <img src={trophyUrl} alt="" width={40} height={40} />
+            <RowText
+              title={describeContact(translate, winner)}
+              caption={[describeVerification(translate, winner), winner.answer]
+                .filter(Boolean)
+                .join(' · ')}
+            />
+            <MailStatusTag winner={winner} />
+            <Button
+              size="small"
+              onClick={() => setReplacedUserId(winner.userId)}>
+              {translate('draws.redraw.start')}
+            </Button>
+          </Box>
+        ))}
+      </DividedList>
       <DrawLog draw={draw} />
       {replacedWinner && (
         <RedrawDialog

@@ -3,7 +3,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import type {ImportKind} from '@zuckerl/contracts';
 import {useState, type ReactElement} from 'react';
 import {useApi} from '../../shared/api/servicesContext';
-import {UnsavedChangesGuard} from '../content/form/UnsavedChangesGuard';
+import {UnsavedChangesGuard} from '../../shared/forms/UnsavedChangesGuard';
 import {ImportPreview} from './ImportPreview';
 import {ImportProgressCard} from './ImportProgressCard';
 import {ImportReport} from './ImportReport';

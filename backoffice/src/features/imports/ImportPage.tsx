@@ -4,7 +4,7 @@ import {IMPORT_KINDS} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {PageHeader} from '../../shared/components/PageHeader';
 import {SectionCard} from '../../shared/components/SectionCard';
-import {SegmentedControl} from '../content/fields/SegmentedControl';
+import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {ColumnGuide} from './ColumnGuide';
 import {describeFileError} from './describeProblems';

@@ -3,7 +3,7 @@ import type {ImportKind} from '@zuckerl/contracts';
 import {useState, type ReactElement} from 'react';
 import {MetricTiles} from '../../shared/components/MetricTiles';
 import {SectionCard} from '../../shared/components/SectionCard';
-import {SegmentedControl} from '../content/fields/SegmentedControl';
+import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {StickyBar} from '../../shared/components/StickyBar';
 import {useFormatters} from '../../shared/i18n/formatters';
 import {useMessages} from '../../shared/i18n/useMessages';

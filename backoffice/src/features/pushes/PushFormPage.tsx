@@ -20,7 +20,7 @@ import {PageHeader} from '../../shared/components/PageHeader';
 import {SectionCard} from '../../shared/components/SectionCard';
 import {StickyBar} from '../../shared/components/StickyBar';
 import {FormTextField} from '../../shared/forms/FormTextField';
-import {UnsavedChangesGuard} from '../content/form/UnsavedChangesGuard';
+import {UnsavedChangesGuard} from '../../shared/forms/UnsavedChangesGuard';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {describeError} from '../../shared/i18n/describeErrors';
 import {useMessages} from '../../shared/i18n/useMessages';

@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {createRequestId} from '../../shared/api/createRequestId';
 import {RecordPicker} from '../../shared/components/RecordPicker';
-import {SegmentedControl} from '../content/fields/SegmentedControl';
+import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {useMessages} from '../../shared/i18n/useMessages';
 
 export function TargetFields(): ReactElement {

@@ -3,6 +3,7 @@ import {
   prepareZXingModule,
   purgeZXingModule,
 } from 'barcode-detector/ponyfill';
+// zxing-wasm must have the version that barcode-detector depends on, so package.json pins both.
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 const READ_INTERVAL_MS = 120;

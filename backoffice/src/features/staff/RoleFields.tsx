@@ -3,7 +3,7 @@ import {STAFF_ROLES, type StaffMember} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {RecordPicker} from '../../shared/components/RecordPicker';
-import {SegmentedControl} from '../content/fields/SegmentedControl';
+import {SegmentedControl} from '../../shared/components/SegmentedControl';
 import {useMessages} from '../../shared/i18n/useMessages';
 
 export type RoleValues = Pick<StaffMember, 'role' | 'partnerId'>;

@@ -10,10 +10,10 @@ import {useState, type ReactElement} from 'react';
 import {useDebouncedEvent, useTranslate} from 'react-admin';
 import {useCallableQuery} from '../api/useCallable';
 import {useContentListItem} from '../api/useContentListItem';
-import {ContentStateTag} from '../../features/content/ContentStateTag';
-import {getRecordTitle} from '../../features/content/getRecordTitle';
+import {ContentStateTag} from './ContentStateTag';
+import {getRecordTitle} from '../api/getRecordTitle';
 import {describeError} from '../i18n/describeErrors';
-import {RemoteImage} from '../../features/content/RemoteImage';
+import {RemoteImage} from './RemoteImage';
 import {RowText} from './RowText';
 
 const DEBOUNCE_MS = 200;

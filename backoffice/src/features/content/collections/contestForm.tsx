@@ -17,7 +17,7 @@ import {SegmentedField} from '../fields/SegmentedField';
 import type {FormDefinition} from '../form/formDefinition';
 import {ImageSection} from '../images/ImageSection';
 import {PreviewCaption, PreviewTitle} from '../preview/PreviewText';
-import {RemoteImage} from '../RemoteImage';
+import {RemoteImage} from '../../../shared/components/RemoteImage';
 import {useCities} from '../useCities';
 
 function ContestFields(): ReactElement {

@@ -11,7 +11,7 @@ import {FieldRow} from '../fields/FieldRow';
 import type {FormDefinition} from '../form/formDefinition';
 import {ImageSection} from '../images/ImageSection';
 import {PreviewCaption, PreviewTitle} from '../preview/PreviewText';
-import {RemoteImage} from '../RemoteImage';
+import {RemoteImage} from '../../../shared/components/RemoteImage';
 
 function TrendItemFields(): ReactElement {
   const translate = useMessages();

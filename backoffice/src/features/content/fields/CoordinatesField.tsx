@@ -2,7 +2,7 @@ import {TextField} from '@mui/material';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useMessages} from '../../../shared/i18n/useMessages';
-import {parseCoordinates} from './parseCoordinates';
+import {parseCoordinates} from '../../../shared/forms/parseCoordinates';
 
 /** One input for the form's `lat` and `lng`. */
 export function CoordinatesField(): ReactElement {

@@ -6,7 +6,7 @@ import {useMessages} from '../../../shared/i18n/useMessages';
 import {listChangedFields} from './formValues';
 import {SaveButtons} from './SaveButtons';
 import {SaveStatus} from './SaveStatus';
-import {UnsavedChangesGuard} from './UnsavedChangesGuard';
+import {UnsavedChangesGuard} from '../../../shared/forms/UnsavedChangesGuard';
 import type {ContentEditor} from './useContentEditor';
 
 interface ActionBarProps {

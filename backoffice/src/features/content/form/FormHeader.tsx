@@ -6,8 +6,8 @@ import {useCallableQuery} from '../../../shared/api/useCallable';
 import {PageHeader} from '../../../shared/components/PageHeader';
 import {useFormatters} from '../../../shared/i18n/formatters';
 import {useMessages} from '../../../shared/i18n/useMessages';
-import {ContentStateTag} from '../ContentStateTag';
-import {getRecordTitle} from '../getRecordTitle';
+import {ContentStateTag} from '../../../shared/components/ContentStateTag';
+import {getRecordTitle} from '../../../shared/api/getRecordTitle';
 import {getPublicationStatus} from '../publication';
 import {getRecordLinks} from '../recordLinks';
 

@@ -1,7 +1,8 @@
 import {Box, Button, Stack, Typography} from '@mui/material';
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
+import {useFileDrop} from '../../../shared/files/useFileDrop';
 import {useMessages} from '../../../shared/i18n/useMessages';
-import {RemoteImage} from '../RemoteImage';
+import {RemoteImage} from '../../../shared/components/RemoteImage';
 
 interface ImageDropZoneProps {
   imageUrl: string | undefined;
@@ -14,27 +15,12 @@ export function ImageDropZone({
 }: ImageDropZoneProps): ReactElement {
   const translate = useMessages();
   const inputRef = useRef<HTMLInputElement>(null);
-  const [isDragActive, setIsDragActive] = useState(false);
-
-  function selectFirstFile(files: FileList | null): void {
-    if (files?.[0]) {
-      onSelect(files[0]);
-    }
-  }
+  const {isDragActive, dropZoneProps, inputProps} = useFileDrop(onSelect);
 
   return (
     <Stack
       direction="row"
-      onDragOver={event => {
-        event.preventDefault();
-        setIsDragActive(true);
-      }}
-      onDragLeave={() => setIsDragActive(false)}
-      onDrop={event => {
-        event.preventDefault();
-        setIsDragActive(false);
-        selectFirstFile(event.dataTransfer.files);
-      }}
+      {...dropZoneProps}
       sx={{
         alignItems: 'center',
         flexWrap: 'wrap',
@@ -56,17 +42,7 @@ export function ImageDropZone({
         <Button variant="outlined" onClick={() => inputRef.current?.click()}>
           {translate('image.choose')}
         </Button>
-        <input
-          ref={inputRef}
-          hidden
-          type="file"
-          accept="image/*"
-          onChange={({target}) => {
-            selectFirstFile(target.files);
-            // Otherwise choosing the same file again fires no change event.
-            target.value = '';
-          }}
-        />
+        <input ref={inputRef} accept="image/*" {...inputProps} />
       </Box>
     </Stack>
   );

@@ -2,7 +2,7 @@ import type {ContentCollectionName, ContentListItem} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {DataTable} from 'react-admin';
 import {useMessages} from '../../../shared/i18n/useMessages';
-import {ContentStateTag} from '../ContentStateTag';
+import {ContentStateTag} from '../../../shared/components/ContentStateTag';
 import {FieldValue} from '../FieldValue';
 import {LIST_LAYOUTS} from './listLayouts';
 import {RecordSummary} from './RecordSummary';

@@ -9,7 +9,7 @@ import {useMessages} from '../../../shared/i18n/useMessages';
 import {getChoices} from '../choices';
 import {ChoiceField} from '../fields/ChoiceField';
 import {PartnerField} from '../fields/PartnerField';
-import {SegmentedControl} from '../fields/SegmentedControl';
+import {SegmentedControl} from '../../../shared/components/SegmentedControl';
 import {hasDrafts} from '../publication';
 import {LIST_LAYOUTS} from './listLayouts';
 

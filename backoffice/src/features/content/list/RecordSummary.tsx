@@ -4,11 +4,11 @@ import {Fragment, type ReactElement} from 'react';
 import {Link as RouterLink} from 'react-router-dom';
 import {clampLines} from '../../../shared/components/clampLines';
 import {COLLECTION_ICONS} from '../../../shared/components/collectionIcons';
-import {ContentStateTag} from '../ContentStateTag';
+import {ContentStateTag} from '../../../shared/components/ContentStateTag';
 import {FieldValue} from '../FieldValue';
-import {getRecordTitle} from '../getRecordTitle';
+import {getRecordTitle} from '../../../shared/api/getRecordTitle';
 import {JOB_ILLUSTRATIONS, PROGRAMME_ILLUSTRATIONS} from '../illustrations';
-import {RemoteImage} from '../RemoteImage';
+import {RemoteImage} from '../../../shared/components/RemoteImage';
 import {LIST_LAYOUTS} from './listLayouts';
 
 interface RecordSummaryProps {

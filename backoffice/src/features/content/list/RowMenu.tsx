@@ -13,7 +13,7 @@ import {useDataProvider, useNotify, useRefresh} from 'react-admin';
 import {Link} from 'react-router-dom';
 import {describeError} from '../../../shared/i18n/describeErrors';
 import {useMessages} from '../../../shared/i18n/useMessages';
-import {getRecordTitle} from '../getRecordTitle';
+import {getRecordTitle} from '../../../shared/api/getRecordTitle';
 import {getRecordLinks} from '../recordLinks';
 
 interface RowMenuProps {

@@ -6,7 +6,7 @@ import {
   type FieldIssue,
   type ImportKind,
 } from '@zuckerl/contracts';
-import {parseCoordinates} from '../../content/fields/parseCoordinates';
+import {parseCoordinates} from '../../../shared/forms/parseCoordinates';
 import {
   findFederalState,
   findJobType,

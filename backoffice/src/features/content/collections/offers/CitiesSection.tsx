@@ -5,7 +5,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {SectionCard} from '../../../../shared/components/SectionCard';
 import {useMessages} from '../../../../shared/i18n/useMessages';
 import {CityField} from '../../fields/CityField';
-import {SegmentedControl} from '../../fields/SegmentedControl';
+import {SegmentedControl} from '../../../../shared/components/SegmentedControl';
 import {useCities} from '../../useCities';
 import {findNearbyCityIds} from './nearbyCities';
 import type {OfferValues} from './offerFormSchema';

@@ -21,7 +21,7 @@ import {useWatch} from 'react-hook-form';
 import {useMessages} from '../../../../shared/i18n/useMessages';
 import {FieldValue} from '../../FieldValue';
 import {PreviewCaption, PreviewTitle} from '../../preview/PreviewText';
-import {RemoteImage} from '../../RemoteImage';
+import {RemoteImage} from '../../../../shared/components/RemoteImage';
 import type {OfferValues} from './offerFormSchema';
 
 const CATEGORY_ICONS: Record<OfferCategory, typeof SvgIcon> = {

@@ -1,10 +1,9 @@
 import {ToggleButton, ToggleButtonGroup} from '@mui/material';
 import type {ReactElement} from 'react';
-import type {Choice} from '../choices';
 
 interface SegmentedControlProps {
   label: string;
-  choices: Choice[];
+  choices: {value: string; label: string}[];
   value: string;
   onChange: (value: string) => void;
 }

@@ -1,8 +1,8 @@
 import {Box} from '@mui/material';
 import type {ContentState} from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
-import {Tag, type TagTone} from '../../shared/components/Tag';
-import {useMessages} from '../../shared/i18n/useMessages';
+import {Tag, type TagTone} from './Tag';
+import {useMessages} from '../i18n/useMessages';
 
 const STATE_TONES: Record<ContentState, TagTone> = {
   draft: 'neutral',

@@ -1,4 +1,4 @@
-import {parseCoordinates} from '../../../backoffice/src/features/content/fields/parseCoordinates';
+import {parseCoordinates} from '../../../backoffice/src/shared/forms/parseCoordinates';
 
 describe('parseCoordinates', () => {
   it.each([

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useBeforeUnload, useBlocker} from 'react-router-dom';
-import {ConfirmDialog} from '../../../shared/components/ConfirmDialog';
-import {useMessages} from '../../../shared/i18n/useMessages';
+import {ConfirmDialog} from '../components/ConfirmDialog';
+import {useMessages} from '../i18n/useMessages';
 
 function requestUnloadConfirmation(event: BeforeUnloadEvent): void {
   event.preventDefault();
