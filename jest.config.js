@@ -6,14 +6,11 @@ process.env.TZ = 'Europe/Vienna';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const NODE_TEST_DIRECTORIES = ['backend', 'backoffice', 'contracts', 'dev'];
-const APP_TEST_DIRECTORIES = [
-  'acceptance',
-  'features',
-  'native',
-  'navigation',
-  'shared',
-  'store',
-];
+const APP_TEST_DIRECTORIES = {
+  ios: ['acceptance', 'features', 'native', 'navigation', 'shared', 'store'],
+  // The other features have no code that depends on the platform.
+  android: ['acceptance', 'features/Auth', 'features/Todo', 'native'],
+};
 
 /** Prefixes of the packages that ship ES modules or untranspiled source. */
 const APP_TRANSFORMED_PACKAGES = [
@@ -45,7 +42,7 @@ function createAppProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/__tests__'],
-    testMatch: createTestMatch(APP_TEST_DIRECTORIES),
+    testMatch: createTestMatch(APP_TEST_DIRECTORIES[platform]),
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
     transform: {'\\.mjs$': 'babel-jest'},
