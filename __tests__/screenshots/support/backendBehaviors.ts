@@ -1,0 +1,67 @@
+import type {Page, Route} from '@playwright/test';
+import {FUNCTIONS_REGION, LIMITS} from '@zuckerl/contracts';
+
+const CORS_HEADERS = {'Access-Control-Allow-Origin': '*'};
+
+function repeatToLength(text: string, length: number): string {
+  return ''.padEnd(length, `${text} `);
+}
+
+export const LONG_TITLE = repeatToLength(
+  'Überraschendes Donaudampfschifffahrtswochenende für dich und alle deine Leute',
+  LIMITS.titleLength,
+);
+const LONG_NAME = 'Österreichische Bäckerei und Konditorei am Hauptplatz GmbH';
+
+const WORST_CASE_FIELDS = new Map([
+  ['title', LONG_TITLE],
+  ['offerTitle', LONG_TITLE],
+  ['question', LONG_TITLE],
+  ['prize', LONG_TITLE],
+  ['name', LONG_NAME],
+  ['label', LONG_NAME],
+  ['partnerName', LONG_NAME],
+  ['employer', LONG_NAME],
+  ['institution', LONG_NAME],
+  ['discountText', repeatToLength('−20 % auf alles außer Tiernahrung', 120)],
+  ['imageUrl', 'https://images.invalid/cover.webp'],
+]);
+
+const ROUTE_HANDLERS = {
+  loading: () => Promise.resolve(),
+  offline: route => route.abort('internetdisconnected'),
+  empty: route =>
+    route.fulfill({
+      headers: CORS_HEADERS,
+      json: {result: {items: [], nextCursor: null, totalCount: 0}},
+    }),
+  error: route =>
+    route.fulfill({
+      status: 500,
+      headers: CORS_HEADERS,
+      json: {error: {status: 'INTERNAL', details: {reason: 'server-error'}}},
+    }),
+  // Rewrites the responses, because saved records would appear in the other scenarios' lists.
+  'worst-case': async route => {
+    const response = await route.fetch();
+    const json = JSON.parse(
+      await response.text(),
+      (fieldName, value) => WORST_CASE_FIELDS.get(fieldName) ?? value,
+    );
+    await route.fulfill({response, json});
+  },
+} satisfies Record<string, (route: Route) => Promise<void>>;
+
+export type BackendBehavior = keyof typeof ROUTE_HANDLERS;
+
+/** Applies to every callable except `listCities`; `empty` applies only to the lists. */
+export async function simulateBackend(
+  page: Page,
+  behavior: BackendBehavior,
+): Promise<void> {
+  const namePrefix = behavior === 'empty' ? 'list' : '';
+  await page.route(
+    new RegExp(`/${FUNCTIONS_REGION}/(?!listCities)${namePrefix}`),
+    ROUTE_HANDLERS[behavior],
+  );
+}
