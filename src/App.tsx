@@ -52,7 +52,7 @@ export function App({services}: {services: AppServices}): ReactElement {
   const monitoredServices = useMemo(
     () => ({
       ...services,
-      apiClient: monitorApiClient(services, store.dispatch),
+      apiClient: monitorApiClient(services, store),
     }),
     [services, store],
   );

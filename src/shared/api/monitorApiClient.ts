@@ -1,27 +1,45 @@
-import type {Dispatch} from '@reduxjs/toolkit';
+import type {Store} from '@reduxjs/toolkit';
 import {ApiError, getErrorReason, type ApiClient} from '@zuckerl/contracts';
 import type {AppServices} from '../services/appServices';
 import {applyRequestTimeout} from '../utils/applyRequestTimeout';
-import {setOffline} from './networkSlice';
+import {
+  selectDisconnectionCount,
+  setOffline,
+  type StateWithNetwork,
+} from './networkSlice';
 
 /** Wraps `apiClient` so that the outcome of each call updates the offline state and the session. */
 export function monitorApiClient(
   {apiClient, authGateway}: AppServices,
-  dispatch: Dispatch,
+  store: Store<StateWithNetwork>,
 ): ApiClient {
   return {
     async call(name, request) {
+      const initialDisconnectionCount = selectDisconnectionCount(
+        store.getState(),
+      );
+
+      function reportOutcome(isOffline: boolean): void {
+        // A call that started before the network was lost says nothing about the current state.
+        if (
+          selectDisconnectionCount(store.getState()) ===
+          initialDisconnectionCount
+        ) {
+          store.dispatch(setOffline(isOffline));
+        }
+      }
+
       try {
         // The SDK's own timeout starts only after it has refreshed the ID token.
         const response = await applyRequestTimeout(
           apiClient.call(name, request),
           new ApiError('offline', `${name} timed out`),
         );
-        dispatch(setOffline(false));
+        reportOutcome(false);
         return response;
       } catch (error) {
         const reason = getErrorReason(error);
-        dispatch(setOffline(reason === 'offline'));
+        reportOutcome(reason === 'offline');
         if (reason === 'unauthenticated') {
           // Signs out only if Firebase confirms it: a failed token refresh gives the same refusal.
           await Promise.allSettled([authGateway.refreshUser()]);

@@ -4,7 +4,11 @@ import {AppState} from 'react-native';
 import {useStore} from 'react-redux';
 import {useAppForeground} from '../hooks/useAppForeground';
 import {useServices} from '../services/appServices';
-import {selectIsOffline, setOffline} from './networkSlice';
+import {
+  recordDisconnection,
+  selectIsOffline,
+  type StateWithNetwork,
+} from './networkSlice';
 import {useIsOffline} from './useIsOffline';
 
 const PROBE_INTERVAL_MS = 10_000;
@@ -12,7 +16,7 @@ const PROBE_INTERVAL_MS = 10_000;
 /** Probes the server while the app is offline, and reloads the failed queries once it answers. */
 export function useReconnection(): void {
   const {apiClient, onConnectivityChange} = useServices();
-  const store = useStore<Parameters<typeof selectIsOffline>[0]>();
+  const store = useStore<StateWithNetwork>();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
 
@@ -26,7 +30,7 @@ export function useReconnection(): void {
 
   const onNetworkChange = useEffectEvent((isConnected: boolean) => {
     if (!isConnected) {
-      store.dispatch(setOffline(true));
+      store.dispatch(recordDisconnection());
     } else if (isOffline) {
       probeServer();
       void queryClient.invalidateQueries();

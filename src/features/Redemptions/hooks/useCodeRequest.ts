@@ -11,7 +11,10 @@ import {useStore} from 'react-redux';
 import {describeApiError} from '@/shared/api/describeApiError';
 import {useInvalidateQueries} from '@/shared/api/useInvalidateQueries';
 import {useServices} from '@/shared/services/appServices';
-import {selectSessionUser} from '@/shared/session/sessionSlice';
+import {
+  selectSessionUser,
+  type StateWithSession,
+} from '@/shared/session/sessionSlice';
 import {createId} from '@/shared/utils/createId';
 import {recordRedemptions} from '../reducers/issuedCodesSlice';
 import {useIssuedCodes} from './useIssuedCodes';
@@ -47,7 +50,7 @@ export function useCodeRequest(
 ): CodeRequest {
   const {t} = useTranslation();
   const {apiClient} = useServices();
-  const store = useStore<Parameters<typeof selectSessionUser>[0]>();
+  const store = useStore<StateWithSession>();
   const invalidateQueries = useInvalidateQueries();
   const knownCodeIds = useIssuedCodes(offerId).codes.map(code => code.id);
   const [latestCodeId = 'none'] = knownCodeIds;
