@@ -10,6 +10,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   code: 1.25,
   title: 1.4,
   heading: 1.6,
+  cardTitle: 1.75,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 

@@ -42,7 +42,6 @@ export function CityPicker({
       {matchingCities.length === 0 ? (
         <StatusMessage
           illustration="worldMap"
-          size={128}
           title={t('common.cities.emptyTitle')}
           description={t('common.cities.emptyDescription')}
         />

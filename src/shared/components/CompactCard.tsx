@@ -1,9 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {styles} from '../styles/CompactCard.styles';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {RemoteImage, type RemoteImageProps} from './RemoteImage';
+
+const LARGE_FONT_SCALE = 1.5;
 
 interface CompactCardProps {
   image: Omit<RemoteImageProps, 'style'>;
@@ -29,6 +31,9 @@ export function CompactCard({
   accessibilityLabel,
   onPress,
 }: CompactCardProps): ReactElement {
+  const captionLineCount =
+    useWindowDimensions().fontScale < LARGE_FONT_SCALE ? 1 : 2;
+
   return (
     <Card
       onPress={onPress}
@@ -41,7 +46,10 @@ export function CompactCard({
           {title}
         </AppText>
         {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={captionLineCount}>
             {caption}
           </AppText>
         )}

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import {useContentInsets} from '../hooks/useContentInsets';
 import type {IllustrationName} from '../res/illustrations';
-import {styles} from '../styles/DetailLayout.styles';
+import {BADGE_OVERHANG, styles} from '../styles/DetailLayout.styles';
 import {lightTheme, MIN_TOUCH_TARGET} from '../styles/themes';
 import {AppText} from './AppText';
 import {BackButton} from './BackButton';
@@ -63,12 +63,7 @@ function HeroContent({hero}: {hero: Hero}): ReactElement {
       </>
     );
   }
-  return (
-    <>
-      <RemoteImage {...hero} style={styles.heroImage} />
-      <LinearGradient colors={SHADE_COLORS} style={SHADE_STYLE} />
-    </>
-  );
+  return <RemoteImage {...hero} style={styles.heroImage} />;
 }
 
 export function DetailLayout({
@@ -89,12 +84,19 @@ export function DetailLayout({
   );
   const [isHeroVisible, setIsHeroVisible] = useState(true);
   const heroEndOffset =
-    height - lightTheme.radii.sheet - insets.top - MIN_TOUCH_TARGET;
+    height -
+    lightTheme.radii.sheet -
+    insets.top -
+    MIN_TOUCH_TARGET -
+    (badge ? BADGE_OVERHANG : 0);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isHeroVisible && <LightStatusBar />}
       <View style={styles.topBar(insets.top, !isHeroVisible)}>
+        {isHeroVisible && !('illustration' in hero) && (
+          <LinearGradient colors={SHADE_COLORS} style={SHADE_STYLE} />
+        )}
         <BackButton />
         <View style={styles.topBarTitle}>
           {!isHeroVisible && (

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useIsSmallScreen} from '../hooks/useIsSmallScreen';
 import type {IllustrationName} from '../res/illustrations';
 import {styles} from '../styles/IllustrationScene.styles';
 import {Illustration} from './Illustration';
@@ -9,18 +8,14 @@ export interface IllustrationSceneProps {
   illustration: IllustrationName;
   /** Smaller objects at the lower left and the lower right. */
   accents?: [IllustrationName, IllustrationName];
-  /** Defaults to 256, or half of that on a small screen. */
-  size?: number;
+  size: number;
 }
 
 export function IllustrationScene({
   illustration,
   accents,
-  size: requestedSize,
+  size,
 }: IllustrationSceneProps): ReactElement {
-  const isSmallScreen = useIsSmallScreen();
-  const size = requestedSize ?? (isSmallScreen ? 128 : 256);
-
   return (
     <View style={styles.outerDisc(size)}>
       <View style={styles.innerDisc}>

@@ -39,7 +39,10 @@ export function OptionRow({
           </AppText>
         )}
       </View>
-      <SelectionIndicator isSelected={isSelected} />
+      <SelectionIndicator
+        isSelected={isSelected}
+        isSquare={role === 'checkbox'}
+      />
     </PressableSurface>
   );
 }

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {styles} from '../styles/SectionHeader.styles';
 import {AppText} from './AppText';
 import {TextButton} from './TextButton';
+
+/** On a narrower screen the display size would wrap beside the button. */
+const MIN_DISPLAY_TITLE_SCREEN_WIDTH = 390;
 
 interface SectionHeaderProps {
   title: string;
@@ -18,11 +21,14 @@ export function SectionHeader({
   isOnBrand = false,
 }: SectionHeaderProps): ReactElement {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const brandVariant =
+    width / fontScale < MIN_DISPLAY_TITLE_SCREEN_WIDTH ? 'title' : 'display';
 
   return (
     <View style={styles.header}>
       <AppText
-        variant={isOnBrand ? 'display' : 'heading'}
+        variant={isOnBrand ? brandVariant : 'heading'}
         color={isOnBrand ? 'onPrimary' : 'textPrimary'}
         role="heading"
         style={styles.title}>

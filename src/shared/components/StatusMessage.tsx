@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
+import {useIsSmallScreen} from '../hooks/useIsSmallScreen';
 import {styles} from '../styles/StatusMessage.styles';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
-import {
-  IllustrationScene,
-  type IllustrationSceneProps,
-} from './IllustrationScene';
+import {FlexibleScene, type FlexibleSceneProps} from './FlexibleScene';
 
 export interface StatusMessageProps
-  extends IllustrationSceneProps, Pick<ScrollViewProps, 'refreshControl'> {
+  extends FlexibleSceneProps, Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   description: string;
   action?: ButtonProps;
@@ -23,17 +21,22 @@ export function StatusMessage({
   refreshControl,
   ...sceneProps
 }: StatusMessageProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
+
   return (
     <ScrollView
-      contentContainerStyle={styles.content}
+      contentContainerStyle={styles.content(isSmallScreen)}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}>
-      <IllustrationScene {...sceneProps} />
+      <FlexibleScene {...sceneProps} />
       <View style={styles.text}>
-        <AppText variant="title" role="heading" isCentered>
+        <AppText
+          variant={isSmallScreen ? 'heading' : 'title'}
+          role="heading"
+          isCentered>
           {title}
         </AppText>
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={styles.description}>
           {description}
         </AppText>
       </View>

@@ -1,5 +1,8 @@
 import {StyleSheet} from 'react-native-unistyles';
 
+/** How far the badge extends above the sheet. */
+export const BADGE_OVERHANG = 23;
+
 export const styles = StyleSheet.create(theme => ({
   screen: {flex: 1, backgroundColor: theme.colors.surface},
   hero: (height: number) => ({
@@ -27,7 +30,10 @@ export const styles = StyleSheet.create(theme => ({
     borderTopRightRadius: theme.radii.sheet,
     backgroundColor: theme.colors.surface,
   }),
-  badge: {marginTop: -43, marginBottom: -theme.spacing.xs},
+  badge: {
+    marginTop: -theme.spacing.screenPadding - BADGE_OVERHANG,
+    marginBottom: -theme.spacing.xs,
+  },
   topBar: (topInset: number, isOpaque: boolean) => ({
     position: 'absolute',
     zIndex: 1,

@@ -1,14 +1,16 @@
 import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
-  content: {
+  content: (isCompact: boolean) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: theme.spacing.xxl,
-    paddingHorizontal: theme.spacing.xxxl,
-    paddingVertical: theme.spacing.xxl,
-  },
-  text: {maxWidth: 340, gap: theme.spacing.s},
+    gap: isCompact ? theme.spacing.m : theme.spacing.xxl,
+    paddingTop: isCompact ? theme.spacing.s : theme.spacing.xxl,
+    paddingHorizontal: theme.spacing.screenPadding,
+    paddingBottom: isCompact ? theme.spacing.xl : theme.spacing.xxxl,
+  }),
+  text: {alignItems: 'center', gap: theme.spacing.s},
+  description: {maxWidth: 310},
   action: {minWidth: 180},
 }));

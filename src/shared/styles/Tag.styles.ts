@@ -13,5 +13,11 @@ export const styles = StyleSheet.create(theme => ({
     backgroundColor: theme.colors[background],
   }),
   label: {flexShrink: 1},
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
 }));

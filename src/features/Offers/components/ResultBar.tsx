@@ -5,7 +5,7 @@ import {
 } from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {PagedQueryState} from '@/shared/api/usePagedQuery';
 import {useSelectedCity} from '@/shared/cities/useCities';
 import {AppText} from '@/shared/components/AppText';
@@ -28,10 +28,11 @@ export function ResultBar({
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const city = useSelectedCity();
+  const {fontScale} = useWindowDimensions();
 
   return (
     <View style={styles.resultBar}>
-      <View style={styles.count}>
+      <View style={styles.count(fontScale)}>
         {totalCount === undefined ? (
           errorReason === null && <View style={styles.countSkeleton} />
         ) : (

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create(theme => ({
     columnGap: theme.spacing.s,
     paddingHorizontal: theme.spacing.screenPadding,
   },
-  count: {flexGrow: 1, flexBasis: 80},
+  count: (fontScale: number) => ({flexGrow: 1, flexBasis: 80 * fontScale}),
   countText: {fontSize: 13, lineHeight: 18},
   countSkeleton: {
     width: 76,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, View} from 'react-native';
-import {IllustrationScene} from '@/shared/components/IllustrationScene';
+import {FlexibleScene} from '@/shared/components/FlexibleScene';
 import {TextField} from '@/shared/components/TextField';
 import {useBirthYearForm} from '@/shared/preferences/useBirthYearForm';
 import type {RootScreenProps} from '@/shared/routes/routeParams';
@@ -28,19 +28,19 @@ export function BirthYearStepScreen({
         label: t('onboarding.skip'),
         onPress: openNotificationStep,
       }}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={styles.scrollContent}
+        keyboardShouldPersistTaps="handled">
         <StepIntroduction
           title={t('common.birthYear.title')}
           description={t('common.birthYear.explanation')}
         />
         <View style={styles.content}>
           <TextField {...fieldProps} isOptional />
-          <View style={styles.scene}>
-            <IllustrationScene
-              illustration="birthdayCake"
-              accents={['wrappedGift', 'partyPopper']}
-            />
-          </View>
+          <FlexibleScene
+            illustration="birthdayCake"
+            accents={['wrappedGift', 'partyPopper']}
+          />
         </View>
       </ScrollView>
     </StepLayout>

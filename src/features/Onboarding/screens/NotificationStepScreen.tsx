@@ -5,8 +5,8 @@ import {useDispatch} from 'react-redux';
 import {useSelectedCity} from '@/shared/cities/useCities';
 import {AppText} from '@/shared/components/AppText';
 import {Card} from '@/shared/components/Card';
+import {FlexibleScene} from '@/shared/components/FlexibleScene';
 import {Icon} from '@/shared/components/Icon';
-import {IllustrationScene} from '@/shared/components/IllustrationScene';
 import {usePermission} from '@/shared/hooks/usePermission';
 import {updatePreferences} from '@/shared/preferences/preferencesSlice';
 import {StepIntroduction, StepLayout} from '../components/StepLayout';
@@ -50,18 +50,13 @@ export function NotificationStepScreen(): ReactElement {
         label: t('onboarding.notifications.later'),
         onPress: () => completeOnboarding(false),
       }}>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.scrollContent}>
         <StepIntroduction
           title={t('onboarding.notifications.title')}
           description={t('onboarding.notifications.description')}
         />
         <View style={styles.content}>
-          <View style={styles.scene}>
-            <IllustrationScene
-              illustration="bell"
-              accents={['ticket', 'candy']}
-            />
-          </View>
+          <FlexibleScene illustration="bell" accents={['ticket', 'candy']} />
           <Card style={styles.benefits}>
             {BENEFITS.map(({name, icon}) => (
               <View key={name} style={styles.benefit}>

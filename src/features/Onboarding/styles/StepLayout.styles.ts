@@ -6,12 +6,13 @@ export const styles = StyleSheet.create(theme => ({
     paddingHorizontal: theme.spacing.screenPadding,
     paddingBottom: theme.spacing.l,
   },
+  scrollContent: {flexGrow: 1},
   content: {
-    gap: theme.spacing.xl,
+    flexGrow: 1,
+    gap: theme.spacing.l,
     paddingHorizontal: theme.spacing.screenPadding,
-    paddingBottom: theme.spacing.xl,
+    paddingBottom: theme.spacing.l,
   },
-  scene: {alignItems: 'center'},
   secondaryAction: {
     alignItems: 'center',
     paddingTop: 10,

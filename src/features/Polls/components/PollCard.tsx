@@ -39,23 +39,22 @@ export function PollCard({
         )}
         <View style={styles.body}>
           {!canVote && (
-            <TagRow>
-              {hasVoted && (
-                <Tag tone="success" icon="check" label={t('polls.voted')} />
-              )}
-              <Tag label={deadlineLabel} />
+            <View style={styles.status}>
+              <TagRow>
+                {hasVoted && (
+                  <Tag tone="success" icon="check" label={t('polls.voted')} />
+                )}
+                <Tag label={deadlineLabel} />
+              </TagRow>
               {totalVotes !== undefined && (
-                <AppText
-                  variant="caption"
-                  color="textSecondary"
-                  style={styles.total}>
+                <AppText variant="caption" color="textSecondary">
                   {t('polls.voteCount', {
                     count: totalVotes,
                     formattedCount: formatNumber(totalVotes),
                   })}
                 </AppText>
               )}
-            </TagRow>
+            </View>
           )}
           {!hasBanner && (
             <AppText

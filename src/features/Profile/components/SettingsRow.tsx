@@ -37,7 +37,8 @@ export function SettingsRow({
       <View style={styles.text}>
         <AppText
           variant="bodyMedium"
-          color={isDestructive ? 'danger' : 'textPrimary'}>
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          style={styles.label}>
           {label}
         </AppText>
         {value !== undefined && (

@@ -19,6 +19,7 @@ export const styles = StyleSheet.create(theme => ({
     justifyContent: 'space-between',
     columnGap: theme.spacing.m,
   },
+  label: {maxWidth: '100%'},
   stackedText: {flex: 1, paddingVertical: 2},
   trailingIcon: {marginLeft: -theme.spacing.s, marginRight: -theme.spacing.xs},
 }));

@@ -68,7 +68,11 @@ export function RedeemActions({
         <Notice tone="danger" message={errorMessage} />
       )}
       {hint !== undefined && (
-        <AppText variant="caption" color="textSecondary" isCentered>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={1.4}
+          color="textSecondary"
+          isCentered>
           {hint}
         </AppText>
       )}

@@ -32,7 +32,10 @@ export function TicketHeader({offer}: Pick<Redemption, 'offer'>): ReactElement {
           </AppText>
         </View>
         <View style={styles.badge}>
-          <DiscountBadge text={offer.discountText} />
+          <DiscountBadge
+            text={offer.discountText}
+            size={isSmallScreen ? 'small' : 'medium'}
+          />
         </View>
       </View>
     </View>

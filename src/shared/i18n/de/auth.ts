@@ -28,11 +28,11 @@ export const auth: typeof english = {
     },
     passwordReset: {
       title: 'Neues Passwort',
-      subtitle: 'Wir schicken dir dafür einen Link per E-Mail.',
+      subtitle: 'Wir schicken dir dafür einen Link.',
     },
     email: {
       title: 'Code per E-Mail',
-      subtitle: 'Ganz ohne Passwort, auch wenn du neu bist.',
+      subtitle: 'Ohne Passwort, auch wenn du neu bist.',
     },
     phone: {
       title: 'Code per SMS',

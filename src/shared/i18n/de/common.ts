@@ -51,7 +51,7 @@ export const common: typeof english = {
     title: 'Das hat nicht geklappt',
     description:
       'Bei uns ist etwas schiefgegangen. Bitte versuch es noch einmal.',
-    nextPage: 'Wir konnten nicht mehr laden.',
+    nextPage: 'Wir konnten keine weiteren Einträge laden.',
   },
   notFound: {
     title: 'Nicht mehr verfügbar',

@@ -102,6 +102,6 @@ export const contests: typeof english = {
     emptyDescription:
       'Mach gratis bei einem Gewinnspiel mit. Hier siehst du, ob du gewonnen hast.',
     browse: 'Zu den Gewinnspielen',
-    guest: 'Melde dich an, um deine Teilnahmen und Gewinne zu sehen.',
+    guest: 'Deine Teilnahmen und Gewinne liegen in deinem Konto.',
   },
 };

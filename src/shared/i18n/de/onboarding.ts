@@ -8,7 +8,7 @@ export const onboarding: typeof english = {
   step: 'Schritt {{stepNumber}} von {{stepCount}}',
   slides: {
     offers: {
-      title: 'Kleine Zuckerl,\nin deiner Stadt',
+      title: 'Kleine Zuckerl\nin deiner Stadt',
       description:
         'Rabatte auf Essen, Mode, Kino und Fortgehen. Für alle von 15 bis 25, und immer gratis.',
     },
@@ -20,7 +20,7 @@ export const onboarding: typeof english = {
     future: {
       title: 'Plan deinen\nnächsten Schritt',
       description:
-        'Find Jobs, Ferialjobs und Ausbildungen, und verpass keine Frist mehr.',
+        'Find Jobs, Ferialjobs und Ausbildungen und verpass keine Frist mehr.',
     },
   },
   city: {

@@ -15,7 +15,7 @@ export const polls: typeof english = {
   },
   closedOn: 'Beendet am {{date}}',
   hints: {
-    vote: 'Tipp zum Abstimmen. Deine Wahl ist endgültig.',
+    vote: 'Tipp eine Antwort an. Deine Wahl ist fix.',
     guest: 'Melde dich an, stimm ab und schau, wie andere denken.',
     offline: 'Abstimmen geht, sobald du wieder online bist.',
   },

@@ -40,8 +40,7 @@ export const profile: typeof english = {
     title: 'Konto löschen',
     removedTitle: 'Das wird endgültig gelöscht',
     removedAccount: 'Deine Anmeldung, deine Passkeys und dein Profil',
-    removedEntries:
-      'Deine Teilnahmen und Gewinne, die du noch nicht abgeholt hast',
+    removedEntries: 'Deine Teilnahmen und noch nicht abgeholte Gewinne',
     removedVotes: 'Deine Stimmen und dein Gutschein-Verlauf',
     keptTitle: 'Das bleibt',
     keptTotals: 'Anonyme Summen von Umfragen und Angeboten',
@@ -53,7 +52,7 @@ export const profile: typeof english = {
     confirmMessage: 'Das lässt sich nicht rückgängig machen.',
     confirm: 'Löschen',
     done: 'Dein Konto wurde gelöscht.',
-    guest: 'Melde dich mit dem Konto an, das du löschen willst.',
+    guest: 'Nimm dafür das Konto, das du löschen willst.',
     lastEditor:
       'Du bist die letzte Person in der Redaktion. Ernenne im Backoffice zuerst jemand anderen.',
   },

@@ -24,10 +24,10 @@ export function OfferAttributes({
     maxRedemptionsPerUser: limit,
   } = detail ?? summary;
 
-  const isWithinOneYear = validFrom.slice(0, 4) === validTo.slice(0, 4);
-  const startText = isWithinOneYear
-    ? formatShortDate(validFrom)
-    : formatDate(validFrom);
+  const endYear = validTo.slice(0, 4);
+  const validityText = validFrom.startsWith(endYear)
+    ? `${formatShortDate(validFrom)} – ${formatShortDate(validTo)} ${endYear}`
+    : `${formatDate(validFrom)} – ${formatDate(validTo)}`;
   const limitText =
     userRedemptionCount === undefined
       ? t('offers.detail.redemptionLimit', {limit})
@@ -43,7 +43,7 @@ export function OfferAttributes({
       <AttributeRow
         icon="calendar-blank-outline"
         label={t('offers.detail.validity')}
-        value={`${startText} – ${formatDate(validTo)}`}
+        value={validityText}
       />
       {conditions !== '' && (
         <AttributeRow

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '@/shared/components/AppText';
+import {DetailTitle} from '@/shared/components/DetailHeading';
 import {Tag, TagRow} from '@/shared/components/Tag';
 import {CATEGORY_ICONS} from '@/shared/res/categoryIcons';
 import {styles} from '../../styles/OfferDetail.styles';
@@ -12,9 +13,7 @@ export function OfferHeading({offer}: {offer: OfferSummary}): ReactElement {
 
   return (
     <View style={styles.heading}>
-      <AppText variant="title" role="heading">
-        {offer.title}
-      </AppText>
+      <DetailTitle title={offer.title} />
       <View style={styles.partnerRow}>
         <AppText
           variant="bodyMedium"
