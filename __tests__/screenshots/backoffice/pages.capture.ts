@@ -2,13 +2,16 @@ import {CONTENT_COLLECTION_NAMES} from '@zuckerl/contracts';
 import {scenario} from '../support/backofficeScenario';
 import {OFFER_ID} from '../support/demoContent';
 
-const ROUTES = {
-  dashboard: '/',
+const LIST_ROUTES = {
   offers: '/offers',
-  offer: `/offers/${OFFER_ID}`,
   entries: '/contests/ski-weekend/entries',
   pushes: '/pushes',
   staff: '/staff',
+};
+const ALL_ROUTES = {
+  dashboard: '/',
+  offer: `/offers/${OFFER_ID}`,
+  ...LIST_ROUTES,
 };
 
 for (const backend of [
@@ -22,7 +25,8 @@ for (const backend of [
   const stateName = backend ?? 'content';
   scenario(`pages ${stateName}`, async ({openBackoffice}) => {
     const backoffice = await openBackoffice('/', {backend});
-    for (const [pageName, route] of Object.entries(ROUTES)) {
+    const routes = backend === 'empty' ? LIST_ROUTES : ALL_ROUTES;
+    for (const [pageName, route] of Object.entries(routes)) {
       await backoffice.openRoute(route);
       await backoffice.captureState(`${pageName}-${stateName}`);
     }

@@ -54,14 +54,16 @@ const ROUTE_HANDLERS = {
 
 export type BackendBehavior = keyof typeof ROUTE_HANDLERS;
 
-/** Applies to every callable except `listCities`; `empty` applies only to the lists. */
+/** The cities and the staff sign-in stay intact. `empty` applies only to the `list…` callables. */
 export async function simulateBackend(
   page: Page,
   behavior: BackendBehavior,
 ): Promise<void> {
   const namePrefix = behavior === 'empty' ? 'list' : '';
   await page.route(
-    new RegExp(`/${FUNCTIONS_REGION}/(?!listCities)${namePrefix}`),
+    new RegExp(
+      `/${FUNCTIONS_REGION}/(?!listCities|getStaffIdentity)${namePrefix}`,
+    ),
     ROUTE_HANDLERS[behavior],
   );
 }
