@@ -20,10 +20,11 @@ export function monitorApiClient(
       );
 
       function reportOutcome(isOffline: boolean): void {
-        // A call that started before the network was lost says nothing about the current state.
+        // A response that was under way when the network was lost does not end the offline state.
         if (
+          isOffline ||
           selectDisconnectionCount(store.getState()) ===
-          initialDisconnectionCount
+            initialDisconnectionCount
         ) {
           store.dispatch(setOffline(isOffline));
         }
