@@ -1,6 +1,7 @@
 // Every screen that a deep link opens, with each response that the backend can give.
 import {scenario} from '../support/appScenario';
 import {OFFER_ID, signInAs} from '../support/demoContent';
+import {PHONE_DISPLAYS} from '../support/displays';
 
 const LIST_PATHS = {
   home: '',
@@ -39,16 +40,31 @@ const GUEST_PATHS = {
 };
 
 const QUERY_PATHS = {...LIST_PATHS, ...DETAIL_PATHS};
-const SCROLLED_SCREEN_NAMES = ['home', 'contests', 'polls', 'offer', 'contest'];
+const SCROLLED_SCREEN_NAMES = [
+  'home',
+  'contests',
+  'polls',
+  'offer',
+  'contest',
+] as const;
 
 scenario('content', async ({openApp}) => {
   const app = await openApp('', {account: await signInAs('user')});
   for (const [screenName, path] of Object.entries(QUERY_PATHS)) {
     await app.openPath(path);
     await app.captureState(screenName);
-    if (SCROLLED_SCREEN_NAMES.includes(screenName)) {
+  }
+});
+
+// Scrolls on each display, because a resize shifts the scroll offset.
+scenario('scrolled', async ({openApp}) => {
+  const app = await openApp('', {account: await signInAs('user')});
+  for (const display of PHONE_DISPLAYS) {
+    await app.setDisplay(display);
+    for (const screenName of SCROLLED_SCREEN_NAMES) {
+      await app.openPath(QUERY_PATHS[screenName]);
       await app.scrollDown(700);
-      await app.captureState(`${screenName}-scrolled`);
+      await app.captureState(`${screenName}-scrolled`, [display]);
     }
   }
 });

@@ -28,6 +28,9 @@ for (const backend of [
     const routes = backend === 'empty' ? LIST_ROUTES : ALL_ROUTES;
     for (const [pageName, route] of Object.entries(routes)) {
       await backoffice.openRoute(route);
+      if (backend === 'loading') {
+        await backoffice.page.locator('.MuiSkeleton-root').first().waitFor();
+      }
       await backoffice.captureState(`${pageName}-${stateName}`);
     }
   });
