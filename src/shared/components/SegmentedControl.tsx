@@ -92,7 +92,7 @@ export function SegmentedControl<Value extends string>({
               onLayout={({nativeEvent: {layout}}) =>
                 setLayouts(current => ({...current, [value]: layout}))
               }
-              style={styles.segment}>
+              style={styles.segment(isStretched)}>
               {icon && <Icon name={icon} size={16} color={color} />}
               <AppText
                 variant="label"

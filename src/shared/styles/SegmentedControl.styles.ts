@@ -28,14 +28,14 @@ export const styles = StyleSheet.create(theme => ({
     backgroundColor: theme.colors.surfaceSelected,
     boxShadow: theme.shadows.card,
   }),
-  segment: {
+  segment: (isStretched: boolean) => ({
     minWidth: MIN_TOUCH_TARGET,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.xs,
-    paddingHorizontal: 11,
+    paddingHorizontal: isStretched ? 6 : 11,
     paddingVertical: theme.spacing.m,
-  },
+  }),
 }));
