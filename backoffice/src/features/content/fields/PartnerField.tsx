@@ -1,8 +1,10 @@
 import {PAGE_SIZE, type Partner} from '@zuckerl/contracts';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {
   AutocompleteInput,
+  ChoicesContextProvider,
   ReferenceInput,
+  useChoicesContext,
   useCreate,
   useNotify,
 } from 'react-admin';
@@ -15,6 +17,21 @@ interface PartnerFieldProps {
   placeholder: string;
   /** Offers to create a partner with the typed name. */
   canCreate?: boolean;
+}
+
+/** `AutocompleteInput` shows the `message` of a failed request, so this replaces it with the user's text. */
+function LocalizedChoices({children}: PropsWithChildren): ReactElement {
+  const translate = useMessages();
+  const choices = useChoicesContext();
+  const localizedChoices = choices.error
+    ? {...choices, error: new Error(describeError(translate, choices.error))}
+    : choices;
+
+  return (
+    <ChoicesContextProvider value={localizedChoices}>
+      {children}
+    </ChoicesContextProvider>
+  );
 }
 
 export function PartnerField({
@@ -46,18 +63,20 @@ export function PartnerField({
       reference="partners"
       sort={SORT_BY_NAME}
       perPage={PAGE_SIZE}>
-      <AutocompleteInput
-        label="fields.partnerId"
-        optionText="name"
-        forcePopupIcon
-        variant="outlined"
-        size="medium"
-        helperText={false}
-        noOptionsText={translate('content.list.noMatchTitle')}
-        createItemLabel="offerForm.createPartner"
-        onCreate={canCreate ? createPartner : undefined}
-        TextFieldProps={{placeholder}}
-      />
+      <LocalizedChoices>
+        <AutocompleteInput
+          label="fields.partnerId"
+          optionText="name"
+          forcePopupIcon
+          variant="outlined"
+          size="medium"
+          helperText={false}
+          noOptionsText={translate('content.list.noMatchTitle')}
+          createItemLabel="offerForm.createPartner"
+          onCreate={canCreate ? createPartner : undefined}
+          TextFieldProps={{placeholder}}
+        />
+      </LocalizedChoices>
     </ReferenceInput>
   );
 }
