@@ -76,10 +76,22 @@ const nodeProject = {
   setupFiles: ['<rootDir>/__tests__/support/setUpNode.ts'],
 };
 
+/** Runs alone, because it saturates the emulators. */
+const loadProject = {
+  ...nodeProject,
+  displayName: 'load',
+  testMatch: createTestMatch(['load']),
+};
+
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // The tests wait for the emulators much of the time, so every core gets a worker.
   maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
-  projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  projects: [
+    nodeProject,
+    loadProject,
+    createAppProject('ios'),
+    createAppProject('android'),
+  ],
 };

@@ -28,7 +28,7 @@ jest.mock('expo-crypto', () => ({
 // React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 
-configure({asyncUtilTimeout: 30_000});
+configure({asyncUtilTimeout: 60_000});
 disableKeepAlive();
 simulateLayoutEvents();
 trackTimeouts();

@@ -18,8 +18,8 @@ export function BrowserDateTimePicker({
   };
 
   function changePart(text: string): void {
-    const {date, time} = {...parts, [mode]: text};
-    const newValue = new Date(`${date}T${time}`);
+    const newParts = {...parts, [mode]: text};
+    const newValue = new Date(`${newParts.date}T${newParts.time}`);
     if (isValid(newValue)) {
       onChange(newValue);
     }

@@ -24,13 +24,11 @@ const BRANCH_FILE = [
 ].join('\r\n');
 
 async function selectFile(page: Page, content: string | Buffer): Promise<void> {
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'import.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'import.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function openBranchImport(page: Page): Promise<string> {

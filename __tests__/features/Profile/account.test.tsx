@@ -5,7 +5,6 @@ import {
   listRequests,
   pressControl,
   renderApp,
-  setAppState,
   setConnected,
   waitUntilCached,
 } from '../../support/renderApp';
