@@ -72,7 +72,10 @@ test('returns to sign-in with the reason when the account is deleted', async ({
 }) => {
   const account = await createAccount({role: 'editor'});
   // The last editor's account cannot be deleted.
-  await getEditor();
+  await account.call('setUserRole', {
+    userId: (await getEditor()).userId,
+    role: 'editor',
+  });
   await page.goto(`${BACKOFFICE_URL}/#/jobs/create`);
   await submitCredentials(page, account);
   await expect(getField(page, 'Employer')).toBeVisible();

@@ -1,5 +1,5 @@
 import {LIMITS} from '@zuckerl/contracts';
-import {buildBranch, createUniqueText} from '../../support/builders';
+import {buildBranch, buildCity, createUniqueText} from '../../support/builders';
 import {
   createOffer,
   emulatorClient,
@@ -18,6 +18,10 @@ import {
 } from './contentPages';
 
 test('publishes an offer with an 8 MB photo to the app', async ({page}) => {
+  const city = await saveContent(
+    'cities',
+    buildCity({lat: 47.0667, lng: 15.45}),
+  );
   const title = createUniqueText('Pizza');
   const partnerName = createUniqueText('Forno');
   await openAsEditor(page, '/offers/create');
@@ -37,7 +41,7 @@ test('publishes an offer with an 8 MB photo to the app', async ({page}) => {
   await clickButton(page, 'Publish');
   const offer = await readOpenRecord(page, 'offers');
   const {items} = await emulatorClient.guest.call('listOffers', {
-    cityId: 'graz',
+    cityId: city.id,
     query: title,
   });
   const image = await page.request.get(offer.imageUrl);
