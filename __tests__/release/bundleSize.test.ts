@@ -3,11 +3,11 @@ import {listFiles} from './projectFiles';
 
 const MEGABYTE = 1_000_000;
 
-/** Source maps are not part of the app. */
 function getByteCount(directory: string): number {
-  return listFiles(directory)
-    .filter(filePath => !filePath.endsWith('.map'))
-    .reduce((byteCount, filePath) => byteCount + statSync(filePath).size, 0);
+  return listFiles(directory).reduce(
+    (byteCount, filePath) => byteCount + statSync(filePath).size,
+    0,
+  );
 }
 
 // The bundle is Hermes bytecode, except on Arm Linux, which has no Hermes compiler.
