@@ -25,7 +25,6 @@ import {
 } from '../../dev/emulators/backendVariables';
 import {LOOPBACK_HOST} from '../../dev/environments';
 import {buildOffer, buildPartner, createUniqueEmail} from './builders';
-import {retryExpiredTransactions} from './retryExpiredTransactions';
 import {TEST_PORTS} from './testPorts';
 
 export const DEFAULT_TEST_TIME = '2027-06-15T10:00:00.000Z';
@@ -82,7 +81,6 @@ export function createTestBackend(
     }),
     getCurrentTime: () => new Date(currentTime),
   };
-  retryExpiredTransactions(environment.firestore);
 
   const backend: TestBackend = {
     ...environment,

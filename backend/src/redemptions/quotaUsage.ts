@@ -1,5 +1,5 @@
 import {getRedemptionStatus} from '@zuckerl/contracts';
-import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {Firestore, Timestamp} from 'firebase-admin/firestore';
 import {
   getQuotaDocument,
   getRedemptionCollection,
@@ -7,29 +7,31 @@ import {
   type StoredRedemption,
 } from './redemptionStore';
 
+/** Each `updateTime` is the precondition for writing that document. */
 export interface QuotaUsage extends Pick<RedemptionQuota, 'usedCount'> {
-  pendingRedemptions: StoredRedemption[];
+  /** Undefined while the quota document does not exist. */
+  updateTime?: Timestamp;
+  pendingRedemptions: (StoredRedemption & {updateTime?: Timestamp})[];
 }
 
 export async function readQuotaUsage(
   firestore: Firestore,
   {offerId, userId}: Pick<RedemptionQuota, 'offerId' | 'userId'>,
-  transaction?: Transaction,
 ): Promise<QuotaUsage> {
-  const quotaDocument = getQuotaDocument(firestore, offerId, userId);
-  const quota = await (transaction?.get(quotaDocument) ?? quotaDocument.get());
+  const quota = await getQuotaDocument(firestore, offerId, userId).get();
   const {usedCount = 0, pendingCodes = []} = quota.data() ?? {};
-  if (pendingCodes.length === 0) {
-    return {usedCount, pendingRedemptions: []};
-  }
-  const snapshots = await (transaction ?? firestore).getAll(
-    ...pendingCodes.map(code => getRedemptionCollection(firestore).doc(code)),
+  const snapshots = await Promise.all(
+    pendingCodes.map(code =>
+      getRedemptionCollection(firestore).doc(code).get(),
+    ),
   );
   return {
     usedCount,
-    pendingRedemptions: snapshots.map(
-      snapshot => snapshot.data() as StoredRedemption,
-    ),
+    updateTime: quota.updateTime,
+    pendingRedemptions: snapshots.map(snapshot => ({
+      ...(snapshot.data() as StoredRedemption),
+      updateTime: snapshot.updateTime,
+    })),
   };
 }
 

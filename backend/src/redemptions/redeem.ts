@@ -7,13 +7,9 @@ import {
   type RedemptionStatus,
 } from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
-import {
-  GrpcStatus,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
+import {tryWrite} from '../core/conditionalWrites';
 import type {CallContext} from '../core/endpoint';
-import {hasErrorCode} from '../core/hasErrorCode';
 import {createRefusal} from '../core/refusal';
 import {isOfferValidOn} from '../offers/offerValidity';
 import {readAccessible} from '../push/earlyAccess';
@@ -79,49 +75,60 @@ export function buildRedemption(
 /** Adds the new code to the quota and takes the used and the expired ones out of `pendingCodes`. */
 function writeQuota(
   firestore: Firestore,
-  transaction: Transaction,
+  batch: WriteBatch,
   usage: QuotaUsage,
   {code, offerId, userId, createdAt}: StoredRedemption & {userId: string},
 ): void {
-  const getCodes = (status: RedemptionStatus): string[] =>
-    usage.pendingRedemptions
-      .filter(
-        pending => getRedemptionStatus(pending, new Date(createdAt)) === status,
-      )
-      .map(pending => pending.code);
+  const filterPending = (
+    status: RedemptionStatus,
+  ): QuotaUsage['pendingRedemptions'] =>
+    usage.pendingRedemptions.filter(
+      pending => getRedemptionStatus(pending, new Date(createdAt)) === status,
+    );
 
-  transaction.set(getQuotaDocument(firestore, offerId, userId), {
+  const quotaDocument = getQuotaDocument(firestore, offerId, userId);
+  const quota = {
     offerId,
     userId,
-    usedCount: usage.usedCount + getCodes('used').length,
-    pendingCodes: [...getCodes('active'), code],
-  });
-  for (const expiredCode of getCodes('expired')) {
-    transaction.update(getRedemptionCollection(firestore).doc(expiredCode), {
-      isReplaced: true,
-    });
+    usedCount: usage.usedCount + filterPending('used').length,
+    pendingCodes: [...filterPending('active').map(active => active.code), code],
+  };
+  if (usage.updateTime) {
+    batch.update(quotaDocument, quota, {lastUpdateTime: usage.updateTime});
+  } else {
+    batch.create(quotaDocument, quota);
+  }
+  for (const expired of filterPending('expired')) {
+    batch.update(
+      getRedemptionCollection(firestore).doc(expired.code),
+      {isReplaced: true},
+      {lastUpdateTime: expired.updateTime},
+    );
   }
 }
 
-async function issueCode(
+/**
+ * An optimistic transaction: the batch commits only if the quota is unchanged since it was read.
+ * With `runTransaction`, parallel calls of one user would wait for each other's read locks.
+ */
+export async function redeemOffer(
   context: CallContext<'redeem'>,
-  transaction: Transaction,
-  {offerId, requestId}: CallableInput<'redeem'>,
-): Promise<StoredRedemption> {
+  request: CallableInput<'redeem'>,
+): Promise<Redemption> {
   const {firestore, getCurrentTime} = context;
   const {userId} = context.caller;
-  // The offer is read in parallel and without a lock. Its refusal is deferred until the quota
-  // reads end, because a read after the rollback would open a transaction that nothing closes.
+  const {offerId, requestId} = request;
+  // The offer's refusal is deferred, so that a retry gets its code after the offer was withdrawn.
   const offerRead = readRedeemableOffer(context, offerId);
   const [usage] = await Promise.all([
-    readQuotaUsage(firestore, {offerId, userId}, transaction),
+    readQuotaUsage(firestore, {offerId, userId}),
     Promise.allSettled([offerRead]),
   ]);
   const previousResult = usage.pendingRedemptions.find(
     ({redeemRequestId}) => requestId && redeemRequestId === requestId,
   );
   if (previousResult) {
-    return previousResult;
+    return convertToRedemption(previousResult, userId, getCurrentTime());
   }
 
   const offer = await offerRead;
@@ -132,35 +139,23 @@ async function issueCode(
       `the caller has reached maxRedemptionsPerUser ${offer.maxRedemptionsPerUser}`,
     );
   }
+
   const redemption = {
     ...buildRedemption(offer, currentTime),
     userId,
     redeemRequestId: requestId,
   };
-  transaction.create(
+  const batch = firestore.batch();
+  batch.create(
     getRedemptionCollection(firestore).doc(redemption.code),
     redemption,
   );
-  writeQuota(firestore, transaction, usage, redemption);
-  incrementDailyCounter(firestore, transaction, 'issuedCount', redemption);
-  return redemption;
-}
+  writeQuota(firestore, batch, usage, redemption);
+  incrementDailyCounter(firestore, batch, 'issuedCount', redemption);
 
-export async function redeemOffer(
-  context: CallContext<'redeem'>,
-  request: CallableInput<'redeem'>,
-): Promise<Redemption> {
-  const {firestore, caller, getCurrentTime} = context;
-  try {
-    const redemption = await firestore.runTransaction(transaction =>
-      issueCode(context, transaction, request),
-    );
-    return convertToRedemption(redemption, caller.userId, getCurrentTime());
-  } catch (error) {
-    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) {
-      // The generated code is taken and nothing was written.
-      return redeemOffer(context, request);
-    }
-    throw error;
-  }
+  // The commit fails when another call came first or the generated code is taken.
+  const isIssued = await tryWrite(batch.commit());
+  return isIssued
+    ? convertToRedemption(redemption, userId, getCurrentTime())
+    : redeemOffer(context, request);
 }

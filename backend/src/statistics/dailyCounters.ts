@@ -3,8 +3,10 @@ import {getViennaDate} from '@zuckerl/contracts/viennaTime';
 import {
   FieldValue,
   type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
   type Firestore,
-  type Transaction,
+  type SetOptions,
 } from 'firebase-admin/firestore';
 import {getCollection} from '../core/getCollection';
 import {pickShardId} from '../core/shardedCounters';
@@ -27,16 +29,25 @@ export function getDailyCounterCollection(
   return getCollection(firestore, 'dailyCodeCounters');
 }
 
+/** A batch or a transaction. */
+interface DocumentWriter {
+  set: (
+    document: DocumentReference,
+    data: DocumentData,
+    options: SetOptions,
+  ) => unknown;
+}
+
 /** A scan counts on the day its code was issued, so that no scan rate exceeds 100%. */
 export function incrementDailyCounter(
   firestore: Firestore,
-  transaction: Transaction,
+  writer: DocumentWriter,
   countName: keyof CodeCounts,
   {partnerId, offerId, createdAt}: StoredRedemption,
 ): void {
   const date = getViennaDate(new Date(createdAt));
   const key = [partnerId, offerId].join(KEY_SEPARATOR);
-  transaction.set(
+  writer.set(
     getDailyCounterCollection(firestore).doc(`${pickShardId()}_${date}`),
     {
       date,
