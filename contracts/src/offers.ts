@@ -157,6 +157,18 @@ export function isOfferInCity(
   return cityIds.length === 0 || cityIds.includes(cityId);
 }
 
+const SUMMARY_CONDITIONS_LENGTH = 200;
+/** White space, or the first half of an emoji's surrogate pair. */
+const INCOMPLETE_END_PATTERN = /[\s\ud800-\udbff]+$/;
+
+/** Shortens `conditions` for an `OfferSummary`. */
+export function truncateConditions(conditions: string): string {
+  if (conditions.length <= SUMMARY_CONDITIONS_LENGTH) {
+    return conditions;
+  }
+  return `${conditions.slice(0, SUMMARY_CONDITIONS_LENGTH).replace(INCOMPLETE_END_PATTERN, '')}…`;
+}
+
 export interface OfferResponses {
   listOffers: OfferPage;
   getOffer: OfferDetail;

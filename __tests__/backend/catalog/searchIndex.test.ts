@@ -10,7 +10,9 @@ function searchShops(shops: Shop[], query: string): string[] {
     primaryTexts: [name],
     secondaryTexts: [address],
   }));
-  return searchIndex.searchRecords(shops, query).map(shop => shop.name);
+  return searchIndex
+    .searchRecords(shops, [...shops.keys()], query)
+    .flatMap(index => shops[index]?.name ?? []);
 }
 
 function searchNames(names: string[], query: string): string[] {

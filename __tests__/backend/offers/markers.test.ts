@@ -7,10 +7,7 @@ import {
 } from '@zuckerl/contracts';
 import fc from 'fast-check';
 import {createMarkers} from '../../../backend/src/offers/markers';
-import {
-  findPointsInside,
-  getOfferEntry,
-} from '../../../backend/src/offers/offerEntries';
+import {OfferTable} from '../../../backend/src/offers/offerTable';
 import {buildBranch, buildOffer} from '../../support/builders';
 
 interface MapArea {
@@ -69,8 +66,7 @@ function createAreaMarkers({bounds, positions}: MapArea): OfferMarker[] {
       id: String(index),
     })),
   };
-  const points = findPointsInside(getOfferEntry(offer), bounds);
-  return createMarkers([{offer, points, isEarlyAccess: false}], bounds);
+  return createMarkers(new OfferTable([offer]), [0], bounds);
 }
 
 function checkAnyArea(

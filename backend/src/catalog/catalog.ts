@@ -8,37 +8,60 @@ export interface CatalogOptions<Item> {
   getSearchTexts: (record: Item) => SearchTexts;
 }
 
-/** Records in memory, sorted and searchable. */
+/** An immutable list of records in memory, sorted and searchable. */
 export class Catalog<Item extends {id: string}> {
-  private readonly compareRecords: (first: Item, second: Item) => number;
+  private readonly options: CatalogOptions<Item>;
+  private readonly records: readonly Item[];
   private readonly searchIndex: SearchIndex<Item>;
-  private records: Item[] = [];
 
-  constructor({compareRecords, getSearchTexts}: CatalogOptions<Item>) {
-    this.compareRecords = (first, second) =>
-      compareRecords(first, second) || compareCodeUnits(first.id, second.id);
-    this.searchIndex = new SearchIndex(getSearchTexts);
+  constructor(
+    options: CatalogOptions<Item>,
+    sortedRecords: Item[] = [],
+    searchIndex = new SearchIndex(options.getSearchTexts),
+  ) {
+    this.options = options;
+    this.records = sortedRecords;
+    this.searchIndex = searchIndex;
   }
 
   getRecords(): readonly Item[] {
     return this.records;
   }
 
-  /** Those of `records` that match `query`, by relevance; all of them without a query. */
-  searchRecords(records: Item[], query: string | undefined): Item[] {
-    return query ? this.searchIndex.searchRecords(records, query) : records;
+  /** Those of `recordIndexes` that match `query`, by relevance; all of them without a query. */
+  filterByQuery(recordIndexes: number[], query: string | undefined): number[] {
+    return query
+      ? this.searchIndex.searchRecords(this.records, recordIndexes, query)
+      : recordIndexes;
   }
 
-  /** Adds or replaces `changedRecords`, then removes every record that fails `isRetained`. */
-  updateRecords(
+  /** The records that pass `isIncluded` and `filterByQuery`. */
+  findRecords(
+    isIncluded: (record: Item) => boolean,
+    query: string | undefined,
+  ): Item[] {
+    const getRecord = (index: number): Item => this.records[index] as Item;
+    const includedIndexes = [...this.records.keys()].filter(index =>
+      isIncluded(getRecord(index)),
+    );
+    return this.filterByQuery(includedIndexes, query).map(getRecord);
+  }
+
+  /** A catalog with `changedRecords` added or replaced, and without the records that fail `isRetained`. */
+  applyChanges(
     changedRecords: Item[],
     isRetained: (record: Item) => boolean,
-  ): void {
+  ): Catalog<Item> {
     const changedIds = new Set(changedRecords.map(record => record.id));
-    this.records = this.records
+    const records = this.records
       .filter(record => !changedIds.has(record.id))
       .concat(changedRecords)
       .filter(isRetained)
-      .sort(this.compareRecords);
+      .sort(
+        (first, second) =>
+          this.options.compareRecords(first, second) ||
+          compareCodeUnits(first.id, second.id),
+      );
+    return new Catalog(this.options, records, this.searchIndex);
   }
 }

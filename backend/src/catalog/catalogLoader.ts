@@ -87,7 +87,7 @@ export function createCatalogLoader<Name extends ContentCollectionName>(
       query = query.where(expiryField, '>=', currentDate);
     }
     const {docs} = await query.get();
-    state.catalog.updateRecords(
+    state.catalog = state.catalog.applyChanges(
       docs.map(document => document.data()),
       record => !expiryField || String(record[expiryField]) >= currentDate,
     );

@@ -2,76 +2,115 @@ import {foldSearchText} from '@zuckerl/contracts';
 import SearchableMap from 'minisearch/SearchableMap';
 import {getCachedValue} from './getCachedValue';
 import {
+  createSearchCorpus,
+  MAX_TERM_SCORE,
+  scoreDocuments,
+  type SearchCorpus,
+} from './searchCorpus';
+import {
   createSearchDocument,
-  scoreDocument,
   splitWords,
   type SearchDocument,
   type SearchTexts,
 } from './searchDocument';
+import {sortByRank} from './sortByRank';
 
 /** Short words and numbers, such as a postcode, are one edit away from unrelated ones. */
 const FUZZY_TERM_PATTERN = /^\D{4,}$/;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
-/** Searches immutable records. It folds a record's texts when a search first covers the record. */
+/** Those of `documentIndexes` that contain one of the spellings of every term, best match first. */
+function rankDocuments(
+  corpus: SearchCorpus,
+  documentIndexes: number[],
+  termSpellings: string[][],
+): number[] {
+  const totalScores = new Uint16Array(corpus.documentCount);
+  const getTotalScore = (index: number): number => totalScores[index] ?? 0;
+  let matchingIndexes = documentIndexes;
+  for (const spellings of termSpellings) {
+    const termScores = scoreDocuments(corpus, spellings);
+    matchingIndexes = matchingIndexes.filter(index => termScores[index] !== 0);
+    if (matchingIndexes.length === 0) {
+      break;
+    }
+    for (const index of matchingIndexes) {
+      totalScores[index] = getTotalScore(index) + (termScores[index] ?? 0);
+    }
+  }
+  const maxTotalScore = termSpellings.length * MAX_TERM_SCORE;
+  return sortByRank(
+    matchingIndexes,
+    index => maxTotalScore - getTotalScore(index),
+  );
+}
+
+/** Searches immutable lists of immutable records. It folds a record's texts at the first search. */
 export class SearchIndex<Item extends object> {
   private readonly getSearchTexts: (record: Item) => SearchTexts;
-  private readonly documents = new WeakMap<Item, SearchDocument>();
-  /** The words of `vocabularyRecords`. Those of a replaced record remain, but match nothing. */
+  private readonly documentsByRecord = new WeakMap<Item, SearchDocument>();
+  private readonly corporaByList = new WeakMap<readonly Item[], SearchCorpus>();
+  /** The words of a replaced record remain, but match nothing. */
   private readonly vocabulary = new SearchableMap<true>();
-  private readonly vocabularyRecords = new WeakSet<Item>();
+  /** The records, and the whole lists, whose words are in `vocabulary`. */
+  private readonly vocabularySources = new WeakSet<Item | readonly Item[]>();
 
   constructor(getSearchTexts: (record: Item) => SearchTexts) {
     this.getSearchTexts = getSearchTexts;
   }
 
   /**
-   * The `records` that contain every word of `query`, best match first and otherwise in their given
-   * order. Similar spellings count only when nothing else matches.
+   * Those of `recordIndexes` whose record contains every word of `query`, best match first and
+   * otherwise in their given order. Similar spellings count only when nothing else matches.
    */
-  searchRecords(records: Item[], query: string): Item[] {
+  searchRecords(
+    records: readonly Item[],
+    recordIndexes: number[],
+    query: string,
+  ): number[] {
     const terms = [...new Set(splitWords(foldSearchText(query)))];
-    const matches = this.rankRecords(
-      records,
+    if (terms.length === 0) {
+      return [];
+    }
+    const corpus = getCachedValue(this.corporaByList, records, () =>
+      createSearchCorpus(records.map(record => this.getDocument(record))),
+    );
+    const matchingIndexes = rankDocuments(
+      corpus,
+      recordIndexes,
       terms.map(term => [term]),
     );
-    if (matches.length > 0) {
-      return matches;
+    if (matchingIndexes.length > 0) {
+      return matchingIndexes;
     }
     this.extendVocabulary(records);
-    return this.rankRecords(
-      records,
+    return rankDocuments(
+      corpus,
+      recordIndexes,
       terms.map(term => [term, ...this.findSimilarWords(term)]),
     );
   }
 
   private getDocument(record: Item): SearchDocument {
-    return getCachedValue(this.documents, record, () =>
+    return getCachedValue(this.documentsByRecord, record, () =>
       createSearchDocument(this.getSearchTexts(record)),
     );
   }
 
-  private rankRecords(records: Item[], termSpellings: string[][]): Item[] {
-    return records
-      .map(record => ({
-        record,
-        score: scoreDocument(this.getDocument(record), termSpellings),
-      }))
-      .filter(({score}) => score > 0)
-      .sort((first, second) => second.score - first.score)
-      .map(({record}) => record);
-  }
-
-  private extendVocabulary(records: Item[]): void {
+  private extendVocabulary(records: readonly Item[]): void {
+    if (this.vocabularySources.has(records)) {
+      return;
+    }
     const newRecords = records.filter(
-      record => !this.vocabularyRecords.has(record),
+      record => !this.vocabularySources.has(record),
     );
     const words = newRecords.flatMap(record => {
       const {primaryWords, secondaryWords} = this.getDocument(record);
       return (primaryWords + secondaryWords).split(' ');
     });
     new Set(words).forEach(word => this.vocabulary.set(word, true));
-    newRecords.forEach(record => this.vocabularyRecords.add(record));
+    newRecords.forEach(record => this.vocabularySources.add(record));
+    this.vocabularySources.add(records);
   }
 
   private findSimilarWords(term: string): string[] {

@@ -2,10 +2,10 @@ import {type ContentRecord, type ContentState} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
 import {createPublishedFilter} from './visibility';
 
+export type StateGetter = (record: ContentRecord) => ContentState;
+
 /** Creates a function that derives a record's state at `currentTime`. */
-export function createStateGetter(
-  currentTime: Date,
-): (record: ContentRecord) => ContentState {
+export function createStateGetter(currentTime: Date): StateGetter {
   const currentInstant = currentTime.toISOString();
   const currentDate = getViennaDate(currentTime);
   const isPublished = createPublishedFilter(currentTime);

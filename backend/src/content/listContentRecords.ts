@@ -6,39 +6,14 @@ import type {
   ContentState,
   CountedPage,
 } from '@zuckerl/contracts';
-import {compareGermanText} from '../catalog/textOrder';
 import {slicePage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
-import {createStateGetter} from './contentState';
-import {omitStorageFields, type StoredContent} from './contentStore';
+import {createStateGetter, type StateGetter} from './contentState';
+import {omitStorageFields} from './contentStore';
 import {loadEditorCatalog} from './editorCatalog';
+import {getFieldValue, sortRecords, type StoredRecord} from './recordOrder';
 
 type ListRequest = CallableInput<'listContentRecords'>;
-type StoredRecord = StoredContent<ContentCollectionName>;
-type StateGetter = (record: ContentRecord) => ContentState;
-
-/** The value that `field` has in the record's list item. */
-function getFieldValue(
-  record: StoredRecord,
-  field: string,
-  getState: StateGetter,
-): unknown {
-  if (field === 'contentState') {
-    return getState(record);
-  }
-  if (field === 'branchCount' && 'branches' in record) {
-    return record.branches.length;
-  }
-  return Reflect.get(record, field);
-}
-
-/** A missing value sorts like an empty string. */
-function compareValues(first: unknown, second: unknown): number {
-  if (typeof first === 'number' && typeof second === 'number') {
-    return first - second;
-  }
-  return compareGermanText(String(first ?? ''), String(second ?? ''));
-}
 
 function createRecordFilter(
   {contentState, recordIds, filters = []}: ListRequest,
@@ -56,24 +31,6 @@ function createRecordFilter(
       ({field, value}) =>
         String(getFieldValue(record, field, getState) ?? '') === value,
     );
-}
-
-function sortRecords(
-  records: StoredRecord[],
-  {sortField, sortDirection}: ListRequest,
-  getState: StateGetter,
-): StoredRecord[] {
-  if (!sortField) {
-    return records;
-  }
-  const sign = sortDirection === 'desc' ? -1 : 1;
-  return records
-    .map(record => ({
-      record,
-      value: getFieldValue(record, sortField, getState),
-    }))
-    .sort((first, second) => sign * compareValues(first.value, second.value))
-    .map(({record}) => record);
 }
 
 function createListItem(
@@ -94,12 +51,12 @@ export async function listContentRecords(
 ): Promise<CountedPage<ContentListItem>> {
   const catalog = await loadEditorCatalog(context, request.collectionName);
   const getState = createStateGetter(context.getCurrentTime());
-  const records = catalog.searchRecords(
-    catalog.getRecords().filter(createRecordFilter(request, getState)),
+  const records = catalog.findRecords(
+    createRecordFilter(request, getState),
     request.query,
   );
   const page = slicePage(
-    sortRecords(records, request, getState),
+    sortRecords(records, catalog.getRecords(), request, getState),
     request.cursor,
   );
   return {

@@ -22,9 +22,10 @@ export async function listProgrammes(
 ): Promise<CountedPage<Programme>> {
   const catalog = await loadProgrammeCatalog(context);
   const isPublished = createPublishedFilter(context.getCurrentTime());
-  const programmes = catalog
-    .getRecords()
-    .filter(programme => programme.level === level && isPublished(programme));
-  const page = slicePage(catalog.searchRecords(programmes, query), cursor);
+  const programmes = catalog.findRecords(
+    programme => programme.level === level && isPublished(programme),
+    query,
+  );
+  const page = slicePage(programmes, cursor);
   return {...page, items: page.items.map(omitStorageFields)};
 }

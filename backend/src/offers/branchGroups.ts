@@ -1,31 +1,45 @@
-import type {Bounds, Branch, Coordinates, Offer} from '@zuckerl/contracts';
-import type {BranchPoint} from './offerEntries';
-import type {OfferMatch} from './offerMatches';
+import type {Bounds, Coordinates} from '@zuckerl/contracts';
+import type {BranchTable} from './branchTable';
+import {getCell} from './numberColumn';
 
 /** The totals and the bounding box of one or more branches. */
 export interface BranchGroup extends Bounds {
-  firstOffer: Offer;
-  firstBranch: Branch;
+  firstOfferIndex: number;
+  firstBranchIndex: number;
   branchCount: number;
   latitudeSum: number;
   longitudeSum: number;
 }
 
-function createGroup(
-  offer: Offer,
-  {lat, lng, branch}: BranchPoint,
+function createEmptyGroup(
+  firstOfferIndex: number,
+  firstBranchIndex: number,
 ): BranchGroup {
   return {
-    firstOffer: offer,
-    firstBranch: branch,
-    branchCount: 1,
-    latitudeSum: lat,
-    longitudeSum: lng,
-    north: lat,
-    south: lat,
-    east: lng,
-    west: lng,
+    firstOfferIndex,
+    firstBranchIndex,
+    branchCount: 0,
+    latitudeSum: 0,
+    longitudeSum: 0,
+    north: -Infinity,
+    south: Infinity,
+    east: -Infinity,
+    west: Infinity,
   };
+}
+
+function extendBounds(bounds: Bounds, lat: number, lng: number): void {
+  bounds.north = Math.max(bounds.north, lat);
+  bounds.south = Math.min(bounds.south, lat);
+  bounds.east = Math.max(bounds.east, lng);
+  bounds.west = Math.min(bounds.west, lng);
+}
+
+function addPosition(group: BranchGroup, lat: number, lng: number): void {
+  group.branchCount++;
+  group.latitudeSum += lat;
+  group.longitudeSum += lng;
+  extendBounds(group, lat, lng);
 }
 
 /** Adds `source` to `target` in place and returns `target`. */
@@ -36,10 +50,8 @@ export function mergeGroup(
   target.branchCount += source.branchCount;
   target.latitudeSum += source.latitudeSum;
   target.longitudeSum += source.longitudeSum;
-  target.north = Math.max(target.north, source.north);
-  target.south = Math.min(target.south, source.south);
-  target.east = Math.max(target.east, source.east);
-  target.west = Math.min(target.west, source.west);
+  extendBounds(target, source.north, source.east);
+  extendBounds(target, source.south, source.west);
   return target;
 }
 
@@ -51,25 +63,32 @@ export function getCentroid({
   return {lat: latitudeSum / branchCount, lng: longitudeSum / branchCount};
 }
 
-/** Groups branches by the cells of a fixed grid, so that panning the map keeps the groups. */
+/** Groups the offers' branches inside `bounds` by the cells of a fixed grid, so that panning keeps the groups. */
 export function groupBranchesByCell(
-  matches: OfferMatch[],
+  branchTable: BranchTable,
+  offerIndexes: number[],
+  bounds: Bounds,
   cellDegrees: number,
 ): BranchGroup[] {
-  const columnCount = Math.ceil(360 / cellDegrees);
-  const groupsByCell = new Map<number, BranchGroup>();
-  for (const {offer, points} of matches) {
-    for (const point of points) {
+  const getGridLine = (degrees: number): number =>
+    Math.floor(degrees / cellDegrees);
+  const firstRow = getGridLine(bounds.south);
+  const firstColumn = getGridLine(bounds.west);
+  const columnCount = getGridLine(bounds.east) - firstColumn + 1;
+  const groupsByCell: Record<number, BranchGroup> = {};
+  for (const offerIndex of offerIndexes) {
+    for (const branchIndex of branchTable.findBranchIndexes(
+      offerIndex,
+      bounds,
+    )) {
+      const lat = getCell(branchTable.latitudes, branchIndex);
+      const lng = getCell(branchTable.longitudes, branchIndex);
       const cellIndex =
-        Math.floor(point.lat / cellDegrees) * columnCount +
-        Math.floor(point.lng / cellDegrees);
-      const group = groupsByCell.get(cellIndex);
-      if (group) {
-        mergeGroup(group, createGroup(offer, point));
-      } else {
-        groupsByCell.set(cellIndex, createGroup(offer, point));
-      }
+        (getGridLine(lat) - firstRow) * columnCount +
+        (getGridLine(lng) - firstColumn);
+      groupsByCell[cellIndex] ??= createEmptyGroup(offerIndex, branchIndex);
+      addPosition(groupsByCell[cellIndex], lat, lng);
     }
   }
-  return [...groupsByCell.values()];
+  return Object.values(groupsByCell);
 }

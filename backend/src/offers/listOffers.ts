@@ -1,44 +1,57 @@
-import type {CallableInput, Coordinates, OfferPage} from '@zuckerl/contracts';
+import type {
+  Bounds,
+  CallableInput,
+  Coordinates,
+  OfferPage,
+} from '@zuckerl/contracts';
+import {sortByRank} from '../catalog/sortByRank';
 import {findCity} from '../cities/cityCatalog';
 import type {CallContext} from '../core/endpoint';
 import {slicePage} from '../core/paging';
+import {convertToUnitVector} from './branchTable';
 import {createMarkers} from './markers';
-import {findNearestBranch} from './nearestBranch';
-import {compareNewestFirst} from './offerCatalog';
-import {findOfferMatches, type OfferMatch} from './offerMatches';
+import {findOfferMatches, type OfferMatches} from './offerMatches';
 import {createOfferSummary} from './offerSummary';
 
+/** Ranks for each earth radius: one rank is about 6 cm. */
+const DISTANCE_RANK_SCALE = 1e8;
+
 function sortByDistance(
-  matches: OfferMatch[],
-  origin: Coordinates,
-): OfferMatch[] {
-  return matches
-    .map(match => ({
-      match,
-      distanceMeters: findNearestBranch(match.points, origin).distanceMeters,
-    }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map(({match}) => match);
+  {table: {branchTable}, offerIndexes}: OfferMatches,
+  userCoordinates: Coordinates,
+  bounds: Bounds | null | undefined,
+): number[] {
+  const origin = convertToUnitVector(userCoordinates);
+  return sortByRank(offerIndexes, offerIndex => {
+    const branchIndexes = branchTable.findBranchIndexes(offerIndex, bounds);
+    const {squaredDistance} = branchTable.findNearestBranch(
+      branchIndexes,
+      origin,
+    );
+    return Math.round(Math.sqrt(squaredDistance) * DISTANCE_RANK_SCALE);
+  });
 }
 
 function sortMatches(
-  matches: OfferMatch[],
-  {query, sortOrder, userCoordinates}: CallableInput<'listOffers'>,
-): OfferMatch[] {
+  matches: OfferMatches,
+  {query, sortOrder, userCoordinates, bounds}: CallableInput<'listOffers'>,
+): number[] {
   if (sortOrder === 'newest') {
-    return matches.toSorted((first, second) =>
-      compareNewestFirst(first.offer, second.offer),
-    );
+    // The catalog is ordered newest first.
+    return sortByRank(matches.offerIndexes, offerIndex => offerIndex);
   }
   return userCoordinates && !query
-    ? sortByDistance(matches, userCoordinates)
-    : matches;
+    ? sortByDistance(matches, userCoordinates, bounds)
+    : matches.offerIndexes;
 }
 
-function moveEarlyAccessFirst(matches: OfferMatch[]): OfferMatch[] {
+function moveEarlyAccessFirst(
+  {earlyAccessIndexes}: OfferMatches,
+  offerIndexes: number[],
+): number[] {
   return [
-    ...matches.filter(match => match.isEarlyAccess),
-    ...matches.filter(match => !match.isEarlyAccess),
+    ...offerIndexes.filter(index => earlyAccessIndexes.has(index)),
+    ...offerIndexes.filter(index => !earlyAccessIndexes.has(index)),
   ];
 }
 
@@ -52,12 +65,16 @@ export async function listOffers(
     userCoordinates ?? findCity(context, cityId),
   ]);
   const page = slicePage(
-    moveEarlyAccessFirst(sortMatches(matches, request)),
+    moveEarlyAccessFirst(matches, sortMatches(matches, request)),
     cursor,
   );
   return {
     ...page,
-    items: page.items.map(match => createOfferSummary(match, origin)),
-    markers: bounds ? createMarkers(matches, bounds) : undefined,
+    items: page.items.map(offerIndex =>
+      createOfferSummary(matches, offerIndex, {bounds, origin}),
+    ),
+    markers: bounds
+      ? createMarkers(matches.table, matches.offerIndexes, bounds)
+      : undefined,
   };
 }

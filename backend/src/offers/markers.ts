@@ -10,7 +10,7 @@ import {
   mergeGroup,
   type BranchGroup,
 } from './branchGroups';
-import type {OfferMatch} from './offerMatches';
+import type {OfferTable} from './offerTable';
 
 // Lengths in screen points. At zoom level z the world is TILE_SIZE × 2^z points wide.
 const TILE_SIZE = 256;
@@ -60,9 +60,10 @@ function clusterGroups(groups: BranchGroup[], maxZoom: number): BranchGroup[] {
   return clusters.map(cluster => cluster.properties);
 }
 
-function createMarker(group: BranchGroup): OfferMarker {
-  const {firstOffer, firstBranch, branchCount, north, south, east, west} =
-    group;
+function createMarker(table: OfferTable, group: BranchGroup): OfferMarker {
+  const {branchCount, north, south, east, west} = group;
+  const firstOffer = table.getOffer(group.firstOfferIndex);
+  const firstBranch = table.branchTable.getBranch(group.firstBranchIndex);
   const position = {
     // The id depends on the marker's branches, not on the request.
     id: `${firstOffer.id}:${firstBranch.id}:${branchCount}`,
@@ -84,15 +85,20 @@ function createMarker(group: BranchGroup): OfferMarker {
   };
 }
 
-/** Every branch of `matches` is counted in exactly one marker. */
+/** Each of the offers' branches inside `bounds` is counted in exactly one marker. */
 export function createMarkers(
-  matches: OfferMatch[],
+  table: OfferTable,
+  offerIndexes: number[],
   bounds: Bounds,
 ): OfferMarker[] {
   const zoom = getZoom(bounds);
   // The grid limits Supercluster's input to a few hundred points for any number of branches.
   const cellDegrees = (360 * CELL_SIZE) / (TILE_SIZE * 2 ** zoom);
-  return clusterGroups(groupBranchesByCell(matches, cellDegrees), zoom).map(
-    createMarker,
+  const groups = groupBranchesByCell(
+    table.branchTable,
+    offerIndexes,
+    bounds,
+    cellDegrees,
   );
+  return clusterGroups(groups, zoom).map(group => createMarker(table, group));
 }

@@ -4,10 +4,7 @@ import type {StoredContent} from '../content/contentStore';
 
 export type StoredOffer = StoredContent<'offers'>;
 
-export function compareNewestFirst(
-  first: StoredOffer,
-  second: StoredOffer,
-): number {
+function compareNewestFirst(first: StoredOffer, second: StoredOffer): number {
   return compareCodeUnits(second.publishedAt ?? '', first.publishedAt ?? '');
 }
 

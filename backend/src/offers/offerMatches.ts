@@ -1,91 +1,100 @@
-import {isOfferInCity, type CallableInput} from '@zuckerl/contracts';
+import type {CallableInput} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
+import {getCachedValue} from '../catalog/getCachedValue';
 import type {CallContext} from '../core/endpoint';
 import {readProfile} from '../profiles/profileStore';
 import {isInEarlyAccess, isInPushAudience} from '../push/earlyAccess';
+import {getCell} from './numberColumn';
 import {loadOfferCatalog, type StoredOffer} from './offerCatalog';
-import {
-  findPointsInside,
-  getOfferEntries,
-  getOfferEntry,
-  type BranchPoint,
-  type OfferEntry,
-} from './offerEntries';
+import {OfferTable} from './offerTable';
 
-export interface OfferMatch {
-  offer: StoredOffer;
-  /** The offer's branches inside the request's `bounds`, or all of them without `bounds`. */
-  points: BranchPoint[];
-  isEarlyAccess: boolean;
+export interface OfferMatches {
+  table: OfferTable;
+  /** By relevance for a query, and otherwise newest first. */
+  offerIndexes: number[];
+  /** The offers that the caller sees before their publication. */
+  earlyAccessIndexes: Set<number>;
 }
 
-type EntryFilter = (entry: OfferEntry) => boolean;
+const tablesByOfferList = new WeakMap<readonly StoredOffer[], OfferTable>();
 
-function createRequestFilter({
-  cityId,
-  bounds,
-  category,
-  kind,
-  offerIds,
-}: CallableInput<'listOffers'>): EntryFilter {
-  const requestedIds = offerIds && new Set(offerIds);
-  const isInArea: EntryFilter = bounds
-    ? entry => findPointsInside(entry, bounds).length > 0
-    : entry => requestedIds !== undefined || isOfferInCity(entry, cityId);
-  return entry =>
-    (!category || entry.category === category) &&
-    (!kind || entry.kind === kind) &&
-    (!requestedIds || requestedIds.has(entry.id)) &&
-    isInArea(entry);
+function findRequestedIndexes(
+  table: OfferTable,
+  {cityId, bounds, category, kind, offerIds}: CallableInput<'listOffers'>,
+): number[] {
+  let offerIndexes = table.findOfferIndexes({
+    cityId: bounds || offerIds ? undefined : cityId,
+    category,
+    kind,
+  });
+  if (offerIds) {
+    const requestedIndexes = new Set(
+      offerIds.map(offerId => table.indexesById.get(offerId)),
+    );
+    offerIndexes = offerIndexes.filter(index => requestedIndexes.has(index));
+  }
+  if (bounds) {
+    offerIndexes = offerIndexes.filter(
+      index => table.branchTable.findBranchIndexes(index, bounds).length > 0,
+    );
+  }
+  return offerIndexes;
 }
 
-/** Reads the caller's profile only when one of `entries` is in early access. */
-async function filterVisibleEntries(
+/** Reads the caller's profile only when one of `unpublishedIndexes` is in early access. */
+async function findEarlyAccessIndexes(
   {firestore, caller}: CallContext<'listOffers'>,
-  entries: OfferEntry[],
+  table: OfferTable,
+  unpublishedIndexes: number[],
   currentTime: Date,
-): Promise<OfferEntry[]> {
-  const currentDay = Date.parse(getViennaDate(currentTime));
-  const currentTimeMs = currentTime.getTime();
-  const isPublic: EntryFilter = entry => entry.publicationTime <= currentTimeMs;
-  const isPushed: EntryFilter = entry =>
-    !isPublic(entry) && isInEarlyAccess(entry.offer, currentTime);
-  const profile = entries.some(isPushed)
-    ? await readProfile(firestore, caller.userId)
-    : null;
-  return entries.filter(
-    entry =>
-      entry.firstDay <= currentDay &&
-      currentDay <= entry.lastDay &&
-      (isPublic(entry) ||
-        (isPushed(entry) && isInPushAudience(profile, entry.offer))),
+): Promise<Set<number>> {
+  const pushedIndexes = unpublishedIndexes.filter(index =>
+    isInEarlyAccess(table.getOffer(index), currentTime),
+  );
+  const profile =
+    pushedIndexes.length > 0
+      ? await readProfile(firestore, caller.userId)
+      : null;
+  return new Set(
+    pushedIndexes.filter(index =>
+      isInPushAudience(profile, table.getOffer(index)),
+    ),
   );
 }
 
-/** The offers that match `request` and that the caller may see now, by relevance or newest first. */
+/** The offers that match `request` and that the caller may see now. */
 export async function findOfferMatches(
   context: CallContext<'listOffers'>,
   request: CallableInput<'listOffers'>,
-): Promise<OfferMatch[]> {
-  const {query, bounds} = request;
+): Promise<OfferMatches> {
   const catalog = await loadOfferCatalog(context);
-  const currentTime = context.getCurrentTime();
-  const requestedEntries = getOfferEntries(catalog.getRecords()).filter(
-    createRequestFilter(request),
+  const table = getCachedValue(
+    tablesByOfferList,
+    catalog.getRecords(),
+    offers => new OfferTable(offers),
   );
-  let entries = await filterVisibleEntries(
+  const currentTime = context.getCurrentTime();
+  const currentTimeMs = currentTime.getTime();
+  const currentDay = Date.parse(getViennaDate(currentTime));
+  const isValid = (index: number): boolean =>
+    getCell(table.firstDays, index) <= currentDay &&
+    currentDay <= getCell(table.lastDays, index);
+  const isPublished = (index: number): boolean =>
+    getCell(table.publicationTimes, index) <= currentTimeMs;
+
+  const validIndexes = findRequestedIndexes(table, request).filter(isValid);
+  const earlyAccessIndexes = await findEarlyAccessIndexes(
     context,
-    requestedEntries,
+    table,
+    validIndexes.filter(index => !isPublished(index)),
     currentTime,
   );
-  if (query) {
-    const offers = entries.map(entry => entry.offer);
-    entries = catalog.searchRecords(offers, query).map(getOfferEntry);
-  }
-  const currentTimeMs = currentTime.getTime();
-  return entries.map(entry => ({
-    offer: entry.offer,
-    points: bounds ? findPointsInside(entry, bounds) : entry.points,
-    isEarlyAccess: entry.publicationTime > currentTimeMs,
-  }));
+  const visibleIndexes = validIndexes.filter(
+    index => isPublished(index) || earlyAccessIndexes.has(index),
+  );
+  return {
+    table,
+    offerIndexes: catalog.filterByQuery(visibleIndexes, request.query),
+    earlyAccessIndexes,
+  };
 }

@@ -1,34 +1,63 @@
-import type {Coordinates, OfferSummary} from '@zuckerl/contracts';
+import {
+  truncateConditions,
+  type Bounds,
+  type Branch,
+  type Coordinates,
+  type OfferSummary,
+} from '@zuckerl/contracts';
+import {getCachedValue} from '../catalog/getCachedValue';
 import {omitStorageFields} from '../content/contentStore';
-import {findNearestBranch} from './nearestBranch';
-import type {OfferMatch} from './offerMatches';
+import {convertToUnitVector, type BranchTable} from './branchTable';
+import type {StoredOffer} from './offerCatalog';
+import type {OfferMatches} from './offerMatches';
 import {getOfferExpiry} from './offerValidity';
 
-const SUMMARY_CONDITIONS_LENGTH = 200;
-/** White space, or the first half of an emoji's surrogate pair. */
-const INCOMPLETE_END_PATTERN = /[\s\ud800-\udbff]+$/;
-
-function truncateConditions(conditions: string): string {
-  if (conditions.length <= SUMMARY_CONDITIONS_LENGTH) {
-    return conditions;
-  }
-  return `${conditions.slice(0, SUMMARY_CONDITIONS_LENGTH).replace(INCOMPLETE_END_PATTERN, '')}…`;
+interface BranchSelection {
+  bounds: Bounds | null | undefined;
+  /** Without it, the first branch is selected instead of the nearest. */
+  origin: Coordinates | undefined;
 }
 
-/** Without an `origin`, `nearestBranch` is the first branch. */
-export function createOfferSummary(
-  {offer, points, isEarlyAccess}: OfferMatch,
-  origin: Coordinates | undefined,
-): OfferSummary {
+const baseSummaries = new WeakMap<StoredOffer, OfferSummary>();
+
+/** A summary with defaults for the fields that depend on the request. */
+function createBaseSummary(offer: StoredOffer): OfferSummary {
   const {branches, ...fields} = omitStorageFields(offer);
   return {
     ...fields,
     conditions: truncateConditions(offer.conditions),
-    nearestBranch: origin
-      ? findNearestBranch(points, origin).branch
-      : (points[0]?.branch ?? null),
     branchCount: branches.length,
     expiresAt: getOfferExpiry(offer),
-    isEarlyAccess,
+    nearestBranch: null,
+    isEarlyAccess: false,
+  };
+}
+
+function selectBranch(
+  branchTable: BranchTable,
+  offerIndex: number,
+  {bounds, origin}: BranchSelection,
+): Branch | null {
+  const branchIndexes = branchTable.findBranchIndexes(offerIndex, bounds);
+  const branchIndex = origin
+    ? branchTable.findNearestBranch(branchIndexes, convertToUnitVector(origin))
+        .branchIndex
+    : branchIndexes[0];
+  return branchIndex === undefined ? null : branchTable.getBranch(branchIndex);
+}
+
+export function createOfferSummary(
+  {table, earlyAccessIndexes}: OfferMatches,
+  offerIndex: number,
+  branchSelection: BranchSelection,
+): OfferSummary {
+  return {
+    ...getCachedValue(
+      baseSummaries,
+      table.getOffer(offerIndex),
+      createBaseSummary,
+    ),
+    nearestBranch: selectBranch(table.branchTable, offerIndex, branchSelection),
+    isEarlyAccess: earlyAccessIndexes.has(offerIndex),
   };
 }

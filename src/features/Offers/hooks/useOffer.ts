@@ -1,5 +1,6 @@
 import {
   getDistanceMeters,
+  truncateConditions,
   type Branch,
   type Coordinates,
   type OfferDetail,
@@ -18,8 +19,6 @@ import {
 import {isOfferExpired} from '../utils/isOfferExpired';
 import {useExpiryClock} from './useExpiryClock';
 import {useUserCoordinates} from './useUserCoordinates';
-
-const SUMMARY_CONDITIONS_LENGTH = 200;
 
 export interface LoadedOffer {
   summary: OfferSummary;
@@ -48,10 +47,9 @@ function createSummary(
     userRedemptionCount,
     ...fields
   } = detail;
-  const excerpt = [...conditions].slice(0, SUMMARY_CONDITIONS_LENGTH).join('');
   return {
     ...fields,
-    conditions: excerpt === conditions ? conditions : `${excerpt}…`,
+    conditions: truncateConditions(conditions),
     nearestBranch: nearestBranch ?? null,
     branchCount: branches.length,
   };
