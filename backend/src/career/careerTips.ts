@@ -1,10 +1,11 @@
 import type {CallableInput, CareerTip, Page} from '@zuckerl/contracts';
+import {cacheContentQuery} from '../content/cacheContentQuery';
 import {omitStorageFields} from '../content/contentStore';
 import {queryPublished, readPublished} from '../content/visibility';
 import {readPage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 
-export async function listCareerTips(
+async function readCareerTipPage(
   context: ServerContext,
   {cursor}: CallableInput<'listCareerTips'>,
 ): Promise<Page<CareerTip>> {
@@ -15,6 +16,11 @@ export async function listCareerTips(
   });
   return {...page, items: page.items.map(omitStorageFields)};
 }
+
+export const listCareerTips = cacheContentQuery(
+  'careerTips',
+  readCareerTipPage,
+);
 
 export async function getCareerTip(
   context: ServerContext,

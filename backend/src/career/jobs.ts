@@ -1,5 +1,6 @@
 import type {CallableInput, CountedPage, Job} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
+import {cacheContentQuery} from '../content/cacheContentQuery';
 import {omitStorageFields} from '../content/contentStore';
 import {
   createNotFoundRefusal,
@@ -9,7 +10,7 @@ import {
 import {readCountedPage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 
-export async function listJobs(
+async function readJobPage(
   context: ServerContext,
   {type, region, cursor}: CallableInput<'listJobs'>,
 ): Promise<CountedPage<Job>> {
@@ -32,6 +33,8 @@ export async function listJobs(
   });
   return {...page, items: page.items.map(omitStorageFields)};
 }
+
+export const listJobs = cacheContentQuery('jobs', readJobPage);
 
 export async function getJob(
   context: ServerContext,

@@ -1,17 +1,18 @@
-import type {CallableInput, Page, PublicPoll} from '@zuckerl/contracts';
+import type {CallableInput, Page, Poll, PublicPoll} from '@zuckerl/contracts';
+import {cacheContentQuery} from '../content/cacheContentQuery';
 import {omitStorageFields} from '../content/contentStore';
 import {queryPublished} from '../content/visibility';
 import type {CallContext} from '../core/endpoint';
 import {readOwnedDocumentsByParent} from '../core/ownedDocuments';
 import {readSectionedPage} from '../core/paging';
+import type {ServerContext} from '../core/serverContext';
 import {getVoteCollection} from './voteStore';
 
-export async function listPolls(
-  context: CallContext<'listPolls'>,
-  {cursor}: CallableInput<'listPolls'>,
-): Promise<Page<PublicPoll>> {
-  const {firestore, caller, getCurrentTime} = context;
-  const currentInstant = getCurrentTime().toISOString();
+async function readPollPage(
+  context: ServerContext,
+  cursor: string | undefined,
+): Promise<Page<Poll>> {
+  const currentInstant = context.getCurrentTime().toISOString();
   const polls = queryPublished(context, 'polls');
   const openPolls = polls
     .where('opensAt', '<=', currentInstant)
@@ -32,16 +33,26 @@ export async function listPolls(
     ],
     cursor,
   );
+  return {...page, items: page.items.map(omitStorageFields)};
+}
+
+const loadPollPage = cacheContentQuery('polls', readPollPage);
+
+export async function listPolls(
+  context: CallContext<'listPolls'>,
+  {cursor}: CallableInput<'listPolls'>,
+): Promise<Page<PublicPoll>> {
+  const page = await loadPollPage(context, cursor);
   const votes = await readOwnedDocumentsByParent(
-    getVoteCollection(firestore),
-    caller.userId,
+    getVoteCollection(context.firestore),
+    context.caller.userId,
     'pollId',
     page.items,
   );
   return {
     ...page,
     items: page.items.map(poll => ({
-      ...omitStorageFields(poll),
+      ...poll,
       votedOptionId: votes.get(poll.id)?.optionId ?? null,
     })),
   };

@@ -1,10 +1,11 @@
 import type {CallableInput, Page, TrendItem} from '@zuckerl/contracts';
+import {cacheContentQuery} from '../content/cacheContentQuery';
 import {omitStorageFields} from '../content/contentStore';
 import {queryPublished} from '../content/visibility';
 import {readPage} from '../core/paging';
 import type {ServerContext} from '../core/serverContext';
 
-export async function listTrendItems(
+async function readTrendItemPage(
   context: ServerContext,
   {topics = [], cursor}: CallableInput<'listTrendItems'>,
 ): Promise<Page<TrendItem>> {
@@ -19,3 +20,8 @@ export async function listTrendItems(
   });
   return {...page, items: page.items.map(omitStorageFields)};
 }
+
+export const listTrendItems = cacheContentQuery(
+  'trendItems',
+  readTrendItemPage,
+);
