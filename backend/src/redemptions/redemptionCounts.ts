@@ -1,6 +1,6 @@
 import type {OfferDetail} from '@zuckerl/contracts';
-import {AggregateField} from 'firebase-admin/firestore';
 import type {ServerContext} from '../core/serverContext';
+import {readCounterTotals} from '../core/shardedCounters';
 import {countConsumedCodes, readQuotaUsage} from './quotaUsage';
 import {getUsedCounterCollection} from './redemptionStore';
 
@@ -10,13 +10,11 @@ export async function readRedemptionCounts(
   userId: string | null,
 ): Promise<Pick<OfferDetail, 'redemptionCount' | 'userRedemptionCount'>> {
   const [totals, usage] = await Promise.all([
-    getUsedCounterCollection(firestore, offerId)
-      .aggregate({usedCount: AggregateField.sum('usedCount')})
-      .get(),
+    readCounterTotals(getUsedCounterCollection(firestore, offerId)),
     userId === null ? null : readQuotaUsage(firestore, {offerId, userId}),
   ]);
   return {
-    redemptionCount: totals.data().usedCount,
+    redemptionCount: totals.get('usedCount') ?? 0,
     userRedemptionCount: usage
       ? countConsumedCodes(usage, getCurrentTime())
       : 0,
