@@ -1,8 +1,11 @@
+import {WriteBatch} from 'firebase-admin/firestore';
 import {buildRefusal, DEFAULT_TEST_TIME} from '../../support/testBackend';
 import {HIDDEN_STATES} from '../support/content';
 import {countOutcomes} from '../support/outcomes';
 import {createUsers} from '../support/users';
 import {createPollFixture} from './pollFixture';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('vote', () => {
   it('turns votes of 3 and 1 into 60% and 40%', async () => {
@@ -65,6 +68,21 @@ describe('vote', () => {
     const {castVote} = await createPollFixture();
 
     await expect(castVote('car')).rejects.toMatchObject(
+      buildRefusal('invalid-request', {field: 'optionId'}),
+    );
+  });
+
+  it('rejects a first vote whose option is removed before its first write', async () => {
+    const {backend, poll, castVote} = await createPollFixture();
+    const options = [{label: 'Bus'}, {label: 'Train'}];
+    jest
+      .spyOn(WriteBatch.prototype, 'commit')
+      .mockImplementationOnce(async function (this: WriteBatch) {
+        await backend.saveContent('polls', {...poll, options});
+        return this.commit();
+      });
+
+    await expect(castVote('tram')).rejects.toMatchObject(
       buildRefusal('invalid-request', {field: 'optionId'}),
     );
   });

@@ -1,6 +1,7 @@
 import {
   isPollOpen,
   type CallableInput,
+  type Poll,
   type PollResults,
 } from '@zuckerl/contracts';
 import {FieldValue} from 'firebase-admin/firestore';
@@ -13,18 +14,13 @@ import {calculatePollResults} from './pollResults';
 import {getVoteCounterCollection, readVoteCounts} from './voteCounters';
 import {getVoteDocument} from './voteStore';
 
-export async function castVote(
+/** Reads the poll, and throws unless it is open and has the option. */
+async function readVotablePoll(
   context: CallContext<'vote'>,
   {pollId, optionId}: CallableInput<'vote'>,
-): Promise<PollResults> {
-  const {firestore, getCurrentTime} = context;
-  const {userId} = context.caller;
-  const [poll, voteCounts] = await Promise.all([
-    readPublished(context, 'polls', pollId),
-    readVoteCounts(firestore, pollId),
-  ]);
-  const currentTime = getCurrentTime();
-  if (!isPollOpen(poll, currentTime)) {
+): Promise<Poll> {
+  const poll = await readPublished(context, 'polls', pollId);
+  if (!isPollOpen(poll, context.getCurrentTime())) {
     throw createRefusal('closed', `poll ${pollId} is not open`);
   }
   if (!poll.options.some(option => option.id === optionId)) {
@@ -34,19 +30,36 @@ export async function castVote(
       {field: 'optionId', rule: 'oneOf'},
     );
   }
+  return poll;
+}
+
+export async function castVote(
+  context: CallContext<'vote'>,
+  request: CallableInput<'vote'>,
+): Promise<PollResults> {
+  const {firestore, getCurrentTime} = context;
+  const {userId} = context.caller;
+  const {pollId, optionId} = request;
+  const shard = getVoteCounterCollection(firestore, pollId).doc(pickShardId());
+  const [initialPoll, voteCounts] = await Promise.all([
+    readVotablePoll(context, request),
+    readVoteCounts(firestore, pollId),
+  ]);
+  let poll = initialPoll;
+  if (voteCounts.size === 0) {
+    // An editor can change the options until a shard exists, so only a later read is final.
+    await tryWrite(shard.create({}));
+    poll = await readVotablePoll(context, request);
+  }
 
   const batch = firestore.batch();
   batch.create(getVoteDocument(firestore, pollId, userId), {
     pollId,
     userId,
     optionId,
-    createdAt: currentTime.toISOString(),
+    createdAt: getCurrentTime().toISOString(),
   });
-  batch.set(
-    getVoteCounterCollection(firestore, pollId).doc(pickShardId()),
-    {[optionId]: FieldValue.increment(1)},
-    {merge: true},
-  );
+  batch.set(shard, {[optionId]: FieldValue.increment(1)}, {merge: true});
   if (!(await tryWrite(batch.commit()))) {
     throw createRefusal(
       'already-voted',
