@@ -1,3 +1,4 @@
+import {getEntryDocument} from '../../../backend/src/contests/entryStore';
 import {buildRefusal} from '../../support/testBackend';
 import {CLOSING_TIME, createDrawFixture} from './drawFixture';
 
@@ -87,6 +88,39 @@ describe('notifyWinners', () => {
     const {backend, smtpServer, contestId, editor, drawWinners} =
       await createDrawFixture({entrantCount: 1});
     await drawWinners(1);
+
+    await backend.call('notifyWinners', {contestId}, editor);
+
+    expect(smtpServer.mails).toHaveLength(1);
+  });
+
+  it('mails a winner once for five parallel calls', async () => {
+    const {backend, smtpServer, contestId, editor, drawWinners} =
+      await createDrawFixture({entrantCount: 1});
+    smtpServer.isFailing = true;
+    await drawWinners(1);
+    smtpServer.isFailing = false;
+
+    await Promise.all(
+      Array.from({length: 5}, () =>
+        backend.call('notifyWinners', {contestId}, editor),
+      ),
+    );
+
+    expect(smtpServer.mails).toHaveLength(1);
+  });
+
+  it('mails a winner once the lease of an interrupted call has expired', async () => {
+    const {backend, smtpServer, contestId, editor, entrants, drawWinners} =
+      await createDrawFixture({entrantCount: 1});
+    smtpServer.isFailing = true;
+    await drawWinners(1);
+    smtpServer.isFailing = false;
+    await getEntryDocument(
+      backend.firestore,
+      contestId,
+      entrants[0].uid,
+    ).update({mailLeaseExpiresAt: CLOSING_TIME});
 
     await backend.call('notifyWinners', {contestId}, editor);
 

@@ -12,7 +12,7 @@ import type {StoredEntry} from './entryStore';
 
 /** Hides an exclusion until the draw, because it would reveal that the answer is wrong. */
 export function convertToOwnEntry(
-  {notifiedAt, ...entry}: StoredEntry,
+  {notifiedAt, mailLeaseExpiresAt, ...entry}: StoredEntry,
   {drawnAt}: Pick<Contest, 'drawnAt'>,
 ): ContestEntry {
   return {...entry, isExcluded: entry.isExcluded && drawnAt !== undefined};

@@ -9,6 +9,8 @@ import {getCollection} from '../core/getCollection';
 export interface StoredEntry extends ContestEntry {
   /** When the SMTP server accepted the winner's mail. */
   notifiedAt?: string;
+  /** Until then one call is sending the winner's mail, and no other may. */
+  mailLeaseExpiresAt?: string;
 }
 
 export function getEntryCollection(

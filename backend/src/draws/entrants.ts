@@ -30,7 +30,7 @@ export async function attachContactDetails(
     auth,
     entries.map(entry => entry.userId),
   );
-  return entries.map(entry => {
+  return entries.map(({mailLeaseExpiresAt, ...entry}) => {
     const user = users.get(entry.userId);
     return {
       ...entry,
