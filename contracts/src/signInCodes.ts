@@ -1,6 +1,6 @@
 import {object} from 'yup';
 import type {CallableContracts} from './callableContract';
-import {emailField, emptyRequestSchema, textField} from './fields';
+import {emailField, emptyRequestSchema, idField, textField} from './fields';
 import {languageField} from './profiles';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -39,6 +39,7 @@ export const signInCodeCallables = {
   },
   verifySignInCode: {
     access: 'public',
-    schema: recipientSchema.shape({code: signInCodeField}),
+    // Until the code expires, a retry with the same requestId succeeds again.
+    schema: recipientSchema.shape({code: signInCodeField, requestId: idField}),
   },
 } satisfies CallableContracts<SignInCodeResponses>;

@@ -65,6 +65,7 @@ describe('sign-in with an emailed code', () => {
     ['verifySignInCode', 'no-network'],
     ['verifySignInCode', 'timeout'],
     ['verifySignInCode', 'server-error'],
+    ['verifySignInCode', 'lost-response'],
     ['auth', 'lost-response'],
   ] as const)(
     'succeeds on a retry after %s had the fault %s',

@@ -9,9 +9,18 @@ import type {Recipient} from './recipient';
 /** The length of the longest rate limit window. */
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 
+interface ActiveCode {
+  /** Of the code, and after its verification of the code with that call's `requestId`. */
+  hash: string;
+  expiryTime: number;
+  attemptCount: number;
+  /** The verification's result, for a retry. */
+  wasPasswordRemoved?: boolean;
+}
+
 /** One recipient's code and rate limit history. Times are epoch milliseconds, oldest first. */
 export interface SignInState {
-  activeCode: {hash: string; expiryTime: number; attemptCount: number} | null;
+  activeCode: ActiveCode | null;
   requestTimes: number[];
   failureTimes: number[];
 }
@@ -35,8 +44,12 @@ export function hashCode(
   configuration: Configuration,
   {address}: Recipient,
   code: string,
+  requestId?: string,
 ): string {
-  return computeHmac(configuration, [address, code]);
+  return computeHmac(
+    configuration,
+    requestId ? [address, code, requestId] : [address, code],
+  );
 }
 
 /**

@@ -14,6 +14,12 @@ import {
 
 const MAX_ATTEMPT_COUNT = 5;
 
+interface Attempt {
+  codeHash: string;
+  /** Undefined for a request without a `requestId`. */
+  retryHash: string | undefined;
+}
+
 function createInvalidCodeRefusal(): HttpsError {
   return createRefusal(
     'invalid-code',
@@ -21,10 +27,19 @@ function createInvalidCodeRefusal(): HttpsError {
   );
 }
 
-/** A matching hash removes the active code; any other counts as a failed attempt. */
+function isMatch(
+  {codeHash, retryHash = codeHash}: Attempt,
+  storedHash: string,
+): boolean {
+  return [codeHash, retryHash].some(hash =>
+    timingSafeEqual(Buffer.from(hash), Buffer.from(storedHash)),
+  );
+}
+
+/** A match leaves the code valid only for a retry of that request; anything else counts as a failed attempt. */
 function applyAttempt(
   state: SignInState,
-  codeHash: string,
+  attempt: Attempt,
   currentTime: number,
 ): SignInState {
   const {activeCode} = state;
@@ -41,8 +56,12 @@ function applyAttempt(
       `a code allows ${MAX_ATTEMPT_COUNT} attempts`,
     );
   }
-  if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(activeCode.hash))) {
-    return {...state, activeCode: null};
+  if (isMatch(attempt, activeCode.hash)) {
+    const {retryHash} = attempt;
+    return {
+      ...state,
+      activeCode: retryHash ? {...activeCode, hash: retryHash} : null,
+    };
   }
   return {
     ...addFailure(state, currentTime),
@@ -52,21 +71,32 @@ function applyAttempt(
 
 export async function verifySignInCode(
   context: ServerContext,
-  {code, ...request}: CallableInput<'verifySignInCode'>,
+  {code, requestId, ...request}: CallableInput<'verifySignInCode'>,
 ): Promise<CallableResponse<'verifySignInCode'>> {
   const {auth, configuration, getCurrentTime} = context;
   const recipient = parseRecipient(request);
-  const codeHash = hashCode(configuration, recipient, code);
+  const attempt: Attempt = {
+    codeHash: hashCode(configuration, recipient, code),
+    retryHash: requestId
+      ? hashCode(configuration, recipient, code, requestId)
+      : undefined,
+  };
   const {activeCode} = await updateSignInState(context, recipient, state =>
-    applyAttempt(state, codeHash, getCurrentTime().getTime()),
+    applyAttempt(state, attempt, getCurrentTime().getTime()),
   );
-  const isCodeConsumed = activeCode === null;
-  if (!isCodeConsumed) {
+  const isVerified = activeCode === null || isMatch(attempt, activeCode.hash);
+  if (!isVerified) {
     throw createInvalidCodeRefusal();
   }
   const {userId, wasPasswordRemoved} = await claimAccount(context, recipient);
+  if (wasPasswordRemoved) {
+    await updateSignInState(context, recipient, state => ({
+      ...state,
+      activeCode: state.activeCode && {...state.activeCode, wasPasswordRemoved},
+    }));
+  }
   return {
     customToken: await auth.createCustomToken(userId),
-    wasPasswordRemoved,
+    wasPasswordRemoved: activeCode?.wasPasswordRemoved ?? wasPasswordRemoved,
   };
 }

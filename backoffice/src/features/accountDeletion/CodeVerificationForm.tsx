@@ -2,9 +2,10 @@ import {Button, Stack, Typography} from '@mui/material';
 import {useMutation} from '@tanstack/react-query';
 import {signInCodeField, type CallableInput} from '@zuckerl/contracts';
 import {signInWithCustomToken} from 'firebase/auth';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {object} from 'yup';
+import {createRequestId} from '../../shared/api/createRequestId';
 import {useApi, useFirebaseAuth} from '../../shared/api/servicesContext';
 import {useCallableMutation} from '../../shared/api/useCallable';
 import {ErrorAlert} from '../../shared/components/ErrorAlert';
@@ -34,6 +35,7 @@ export function CodeVerificationForm({
   const api = useApi();
   const auth = useFirebaseAuth();
   const {remainingSeconds, restartCountdown} = useCountdown(resendAfterSeconds);
+  const [requestId] = useState(createRequestId);
   const form = useForm<{code: string}>({
     defaultValues: {code: ''},
     resolver: useSchemaResolver(codeSchema),
@@ -42,7 +44,7 @@ export function CodeVerificationForm({
     async mutationFn({code}: {code: string}) {
       const {customToken, wasPasswordRemoved} = await api.call(
         'verifySignInCode',
-        {...recipient, code},
+        {...recipient, code, requestId},
       );
       const account = await signInTemporarily(auth, () =>
         signInWithCustomToken(auth, customToken),

@@ -1,11 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
-import {
-  getErrorReason,
-  SIGN_IN_CODE_LENGTH,
-  type CallableResponse,
-} from '@zuckerl/contracts';
-import {useRef, useState} from 'react';
+import {getErrorReason, SIGN_IN_CODE_LENGTH} from '@zuckerl/contracts';
+import {useState} from 'react';
 import {useServices} from '@/shared/services/appServices';
+import {createId} from '@/shared/utils/createId';
 import type {CodeRecipient} from '../types/signInCode';
 import {usePasswordRemovalDialog} from './usePasswordRemovalDialog';
 
@@ -25,15 +22,18 @@ export function useCodeVerification({
   const {apiClient, authGateway} = useServices();
   const showPasswordRemovalDialog = usePasswordRemovalDialog();
   const [code, setCode] = useState('');
-  // The server accepts a code once, so a retry after a failed sign-in reuses its token.
-  const verification = useRef<CallableResponse<'verifySignInCode'>>(null);
+  // The server accepts a code a second time only with the same requestId.
+  const [requestId] = useState(createId);
 
   async function signInWithCode(completeCode: string): Promise<void> {
-    verification.current ??= await apiClient.call('verifySignInCode', {
-      [channel]: address,
-      code: completeCode,
-    });
-    const {customToken, wasPasswordRemoved} = verification.current;
+    const {customToken, wasPasswordRemoved} = await apiClient.call(
+      'verifySignInCode',
+      {
+        [channel]: address,
+        code: completeCode,
+        requestId,
+      },
+    );
     await authGateway.signInWithCustomToken(customToken);
     if (wasPasswordRemoved) {
       void showPasswordRemovalDialog(address);
