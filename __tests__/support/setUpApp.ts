@@ -17,8 +17,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () =>
-  jest.requireActual('@gorhom/bottom-sheet/mock'),
+jest.mock(
+  '@gorhom/bottom-sheet',
+  () => jest.requireActual('./standIns/bottomSheet').bottomSheetMock,
 );
 // jest-expo's mock of the native module returns only zeros.
 jest.mock('expo-crypto', () => ({

@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -11,6 +10,7 @@ import {useUnistyles} from 'react-native-unistyles';
 import {PushController} from '@/features/Push';
 import {ReminderController} from '@/features/Todo';
 import {useReconnection} from '@/shared/api/useReconnection';
+import {SheetProvider} from '@/shared/components/SheetProvider';
 import {useAppearanceSync} from '@/shared/preferences/useAppearanceSync';
 import {useProfileLanguageSync} from '@/shared/preferences/useProfileLanguageSync';
 import {useSessionObserver} from '@/shared/session/useSessionObserver';
@@ -50,9 +50,9 @@ export function NavigationRoot(): ReactElement {
         linking={linking}
         theme={navigationTheme}
         onReady={revealApp}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
         {isNavigationReady && (
           <>
             <ReminderController />

@@ -35,6 +35,15 @@ describe("a guest's settings", () => {
     ).toBeVisible();
   });
 
+  it('hides the screen behind a sheet from screen readers', async () => {
+    await renderApp({path: 'profile'});
+
+    await pressControl('Topics followed, None');
+
+    await screen.findByRole('checkbox', {name: 'Music'});
+    expect(screen.queryByRole('button', {name: 'City, Graz'})).toBeNull();
+  });
+
   it('switches the language', async () => {
     await renderApp({path: 'profile'});
 

@@ -21,6 +21,7 @@ import {useSheetPresentation} from '../hooks/useSheetPresentation';
 import {styles} from '../styles/Sheet.styles';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useOpenSheetRegistration} from './SheetProvider';
 import {SheetScrollView} from './SheetScrollView';
 
 const SLIDE_TIMING = {duration: 320, easing: Easing.out(Easing.cubic)};
@@ -90,6 +91,7 @@ function PresentedSheet({
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
+  useOpenSheetRegistration();
   useBackButton(onClose);
 
   return (

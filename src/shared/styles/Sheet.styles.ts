@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
+  screens: {flex: 1},
   container: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0},
   dialog: {flex: 1},
   viewport: {flex: 1, overflow: 'hidden'},
