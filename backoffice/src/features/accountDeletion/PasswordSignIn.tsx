@@ -8,7 +8,7 @@ import {
   credentialsSchema,
   type Credentials,
 } from '../../shared/forms/credentialsSchema';
-import {FormTextField} from '../../shared/forms/FormTextField';
+import {CredentialFields} from '../../shared/forms/CredentialFields';
 import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {useMessages} from '../../shared/i18n/useMessages';
@@ -43,18 +43,7 @@ export function PasswordSignIn({
       submitLabel={translate('accountDeletion.continue')}
       isPending={isPending}
       onSubmit={signIn}>
-      <FormTextField
-        name="email"
-        type="email"
-        autoComplete="username"
-        label={translate('common.email')}
-      />
-      <FormTextField
-        name="password"
-        type="password"
-        autoComplete="current-password"
-        label={translate('common.password')}
-      />
+      <CredentialFields />
       <ErrorAlert error={error} />
     </PublicForm>
   );

@@ -10,7 +10,7 @@ import {
   credentialsSchema,
   type Credentials,
 } from '../../shared/forms/credentialsSchema';
-import {FormTextField} from '../../shared/forms/FormTextField';
+import {CredentialFields} from '../../shared/forms/CredentialFields';
 import {PublicForm} from '../../shared/forms/PublicForm';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
 import {describeError} from '../../shared/i18n/describeErrors';
@@ -66,19 +66,7 @@ export function SignInForm({
         submitLabel={translate('auth.signIn')}
         isPending={isPending}
         onSubmit={signIn}>
-        <FormTextField
-          name="email"
-          type="email"
-          autoComplete="username"
-          autoFocus
-          label={translate('common.email')}
-        />
-        <FormTextField
-          name="password"
-          type="password"
-          autoComplete="current-password"
-          label={translate('common.password')}
-        />
+        <CredentialFields autoFocus />
       </PublicForm>
       <Button onClick={() => onForgotPassword(form.getValues('email'))}>
         {translate('auth.forgotPassword')}
