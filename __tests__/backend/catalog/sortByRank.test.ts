@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {sortByRank} from '../../../backend/src/catalog/sortByRank';
 
-const rankArbitrary = fc.oneof(fc.nat(3), fc.nat(300_000_000));
+const rankArbitrary = fc.oneof(fc.nat(3), fc.integer({min: 0, max: 3e10}));
 
 it('sortByRank orders like a stable comparator sort', () => {
   fc.assert(

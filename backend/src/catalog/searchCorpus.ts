@@ -1,10 +1,15 @@
+import {getCachedValue} from './getCachedValue';
 import type {SearchDocument} from './searchDocument';
 
-/** One field of all documents. One long string is scanned several times faster than many short ones. */
+/** An inverted index of one field of all documents. */
 interface CorpusField {
+  words: string[];
+  /** `words` with a space before and after each. One long string is scanned faster than many short ones. */
   text: string;
-  /** For each document, the offset in `text` at which it ends. */
+  /** For each word, the offset in `text` at which it ends. */
   endOffsets: number[];
+  /** For each word, the indexes of the documents that contain it. */
+  postings: number[][];
   scoreBonus: number;
 }
 
@@ -17,23 +22,35 @@ const MIN_INFIX_LENGTH = 3;
 const SCORES = {infix: 1, prefix: 2, word: 3, primaryBonus: 3};
 export const MAX_TERM_SCORE = SCORES.word + SCORES.primaryBonus;
 
-function createField(texts: string[], scoreBonus: number): CorpusField {
+function createField(
+  wordsByDocument: string[][],
+  scoreBonus: number,
+): CorpusField {
+  const postingsByWord = new Map<string, number[]>();
+  wordsByDocument.forEach((documentWords, documentIndex) => {
+    for (const word of documentWords) {
+      getCachedValue(postingsByWord, word, () => []).push(documentIndex);
+    }
+  });
+  const words = [...postingsByWord.keys()];
   let endOffset = 0;
   return {
-    text: texts.join(''),
-    endOffsets: texts.map(text => (endOffset += text.length)),
+    words,
+    text: ` ${words.join(' ')} `,
+    endOffsets: words.map(word => (endOffset += word.length + 1)),
+    postings: [...postingsByWord.values()],
     scoreBonus,
   };
 }
 
 export function createSearchCorpus(documents: SearchDocument[]): SearchCorpus {
-  const primaryTexts = documents.map(document => document.primaryWords);
-  const secondaryTexts = documents.map(document => document.secondaryWords);
+  const primaryWords = documents.map(document => document.primaryWords);
+  const secondaryWords = documents.map(document => document.secondaryWords);
   return {
     documentCount: documents.length,
     fields: [
-      createField(primaryTexts, SCORES.primaryBonus),
-      createField(secondaryTexts, 0),
+      createField(primaryWords, SCORES.primaryBonus),
+      createField(secondaryWords, 0),
     ],
   };
 }
@@ -68,16 +85,16 @@ export function scoreDocuments(
 ): Uint8Array {
   const pattern = createTermPattern(spellings);
   const scores = new Uint8Array(documentCount);
-  for (const {text, endOffsets, scoreBonus} of fields) {
-    let documentIndex = 0;
+  for (const {text, endOffsets, postings, scoreBonus} of fields) {
+    let wordIndex = 0;
     for (const match of text.matchAll(pattern)) {
-      while (match.index >= (endOffsets[documentIndex] ?? Infinity)) {
-        documentIndex++;
+      while (match.index >= (endOffsets[wordIndex] ?? Infinity)) {
+        wordIndex++;
       }
-      scores[documentIndex] = Math.max(
-        scores[documentIndex] ?? 0,
-        scoreMatch(text, match) + scoreBonus,
-      );
+      const score = scoreMatch(text, match) + scoreBonus;
+      for (const documentIndex of postings[wordIndex] ?? []) {
+        scores[documentIndex] = Math.max(scores[documentIndex] ?? 0, score);
+      }
     }
   }
   return scores;

@@ -1,4 +1,5 @@
 import {foldSearchText} from '@zuckerl/contracts';
+import {getCachedValue} from './getCachedValue';
 
 export interface SearchTexts {
   /** Names and titles; a match here ranks first. */
@@ -6,10 +7,10 @@ export interface SearchTexts {
   secondaryTexts: string[];
 }
 
-/** Each field holds distinct folded words with a space before and after each. */
+/** The words are folded with `foldSearchText`. */
 export interface SearchDocument {
-  primaryWords: string;
-  secondaryWords: string;
+  primaryWords: string[];
+  secondaryWords: string[];
 }
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
@@ -19,21 +20,30 @@ export function splitWords(text: string): string[] {
   return text.match(WORD_PATTERN) ?? [];
 }
 
-function foldWords(texts: string[]): string {
-  const text = texts.join(' ');
+/** The folded words of a text without spaces. */
+function foldToken(token: string): string[] {
   // Folding turns "Schokoeis" into "schokois"; the added "oeis" lets "eis" find it.
   const digraphSuffixes =
-    text.toLowerCase().match(DIGRAPH_SUFFIX_PATTERN) ?? [];
-  const words = [...splitWords(foldSearchText(text)), ...digraphSuffixes];
-  return ['', ...new Set(words), ''].join(' ');
+    token.toLowerCase().match(DIGRAPH_SUFFIX_PATTERN) ?? [];
+  return [...splitWords(foldSearchText(token)), ...digraphSuffixes];
 }
 
-export function createSearchDocument({
-  primaryTexts,
-  secondaryTexts,
-}: SearchTexts): SearchDocument {
-  return {
+/** Creates a function for one batch of records. It folds each distinct token once, as most repeat. */
+export function createDocumentBuilder(): (
+  texts: SearchTexts,
+) => SearchDocument {
+  const foldedTokens = new Map<string, string[]>();
+
+  function foldWords(texts: string[]): string[] {
+    const words: string[] = [];
+    for (const token of texts.join(' ').split(' ')) {
+      words.push(...getCachedValue(foldedTokens, token, foldToken));
+    }
+    return words;
+  }
+
+  return ({primaryTexts, secondaryTexts}) => ({
     primaryWords: foldWords(primaryTexts),
     secondaryWords: foldWords(secondaryTexts),
-  };
+  });
 }

@@ -8,7 +8,7 @@ import {
   type SearchCorpus,
 } from './searchCorpus';
 import {
-  createSearchDocument,
+  createDocumentBuilder,
   splitWords,
   type SearchDocument,
   type SearchTexts,
@@ -52,8 +52,7 @@ export class SearchIndex<Item extends object> {
   private readonly corporaByList = new WeakMap<readonly Item[], SearchCorpus>();
   /** The words of a replaced record remain, but match nothing. */
   private readonly vocabulary = new SearchableMap<true>();
-  /** The records, and the whole lists, whose words are in `vocabulary`. */
-  private readonly vocabularySources = new WeakSet<Item | readonly Item[]>();
+  private readonly corporaInVocabulary = new WeakSet<SearchCorpus>();
 
   constructor(getSearchTexts: (record: Item) => SearchTexts) {
     this.getSearchTexts = getSearchTexts;
@@ -73,7 +72,7 @@ export class SearchIndex<Item extends object> {
       return [];
     }
     const corpus = getCachedValue(this.corporaByList, records, () =>
-      createSearchCorpus(records.map(record => this.getDocument(record))),
+      createSearchCorpus(this.getDocuments(records)),
     );
     const matchingIndexes = rankDocuments(
       corpus,
@@ -83,7 +82,7 @@ export class SearchIndex<Item extends object> {
     if (matchingIndexes.length > 0) {
       return matchingIndexes;
     }
-    this.extendVocabulary(records);
+    this.extendVocabulary(corpus);
     return rankDocuments(
       corpus,
       recordIndexes,
@@ -91,26 +90,22 @@ export class SearchIndex<Item extends object> {
     );
   }
 
-  private getDocument(record: Item): SearchDocument {
-    return getCachedValue(this.documentsByRecord, record, () =>
-      createSearchDocument(this.getSearchTexts(record)),
+  private getDocuments(records: readonly Item[]): SearchDocument[] {
+    const buildDocument = createDocumentBuilder();
+    return records.map(record =>
+      getCachedValue(this.documentsByRecord, record, () =>
+        buildDocument(this.getSearchTexts(record)),
+      ),
     );
   }
 
-  private extendVocabulary(records: readonly Item[]): void {
-    if (this.vocabularySources.has(records)) {
-      return;
+  private extendVocabulary(corpus: SearchCorpus): void {
+    if (!this.corporaInVocabulary.has(corpus)) {
+      for (const {words} of corpus.fields) {
+        words.forEach(word => this.vocabulary.set(word, true));
+      }
+      this.corporaInVocabulary.add(corpus);
     }
-    const newRecords = records.filter(
-      record => !this.vocabularySources.has(record),
-    );
-    const words = newRecords.flatMap(record => {
-      const {primaryWords, secondaryWords} = this.getDocument(record);
-      return (primaryWords + secondaryWords).split(' ');
-    });
-    new Set(words).forEach(word => this.vocabulary.set(word, true));
-    newRecords.forEach(record => this.vocabularySources.add(record));
-    this.vocabularySources.add(records);
   }
 
   private findSimilarWords(term: string): string[] {

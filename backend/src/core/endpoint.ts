@@ -35,6 +35,12 @@ interface Endpoint<Name extends CallableName> {
 
 export type Endpoints = {[Name in CallableName]: Endpoint<Name>};
 
+function containsUndefined(value: unknown): boolean {
+  return typeof value === 'object' && value !== null
+    ? Object.values(value).some(containsUndefined)
+    : value === undefined;
+}
+
 /** Runs a handler behind the authentication, role check, validation and error mapping. */
 export async function invokeEndpoint<Name extends CallableName>(
   environment: ServerEnvironment,
@@ -54,7 +60,9 @@ export async function invokeEndpoint<Name extends CallableName>(
       ...createServerContext(environment, secrets),
       caller,
     } as CallContext<Name>;
-    return omitUndefined(await handleRequest(context, request));
+    const response = await handleRequest(context, request);
+    // Copying a page of records takes longer than finding them.
+    return containsUndefined(response) ? omitUndefined(response) : response;
   } catch (error) {
     if (error instanceof HttpsError) {
       throw error;

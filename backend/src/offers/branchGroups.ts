@@ -77,10 +77,12 @@ export function groupBranchesByCell(
   const columnCount = getGridLine(bounds.east) - firstColumn + 1;
   const groupsByCell: Record<number, BranchGroup> = {};
   for (const offerIndex of offerIndexes) {
-    for (const branchIndex of branchTable.findBranchIndexes(
-      offerIndex,
-      bounds,
-    )) {
+    const startIndex = branchTable.getStartIndex(offerIndex);
+    const endIndex = branchTable.getStartIndex(offerIndex + 1);
+    for (let branchIndex = startIndex; branchIndex < endIndex; branchIndex++) {
+      if (!branchTable.isInside(branchIndex, bounds)) {
+        continue;
+      }
       const lat = getCell(branchTable.latitudes, branchIndex);
       const lng = getCell(branchTable.longitudes, branchIndex);
       const cellIndex =

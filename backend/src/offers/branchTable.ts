@@ -33,13 +33,13 @@ export class BranchTable {
   readonly longitudes: NumberColumn;
   private readonly vectors: Record<keyof UnitVector, NumberColumn>;
   private readonly branches: Branch[] = [];
-  /** For each offer the index of its first branch, and at the end the number of branches. */
-  private readonly startIndexes = [0];
+  /** For each offer the index of its first branch. */
+  private readonly startIndexes: number[] = [];
 
   constructor(offers: readonly Offer[]) {
     for (const {branches} of offers) {
-      this.branches.push(...branches);
       this.startIndexes.push(this.branches.length);
+      this.branches.push(...branches);
     }
     const vectors = this.branches.map(convertToUnitVector);
     this.latitudes = createColumn(this.branches, branch => branch.lat);
@@ -55,46 +55,64 @@ export class BranchTable {
     return this.branches[branchIndex] as Branch;
   }
 
-  /** The indexes of the offer's branches inside `bounds`, or of all of them without `bounds`. */
-  findBranchIndexes(offerIndex: number, bounds?: Bounds | null): number[] {
-    const startIndex = this.startIndexes[offerIndex] ?? 0;
-    const endIndex = this.startIndexes[offerIndex + 1] ?? 0;
-    const branchIndexes: number[] = [];
-    for (let index = startIndex; index < endIndex; index++) {
-      if (!bounds || this.isInside(index, bounds)) {
-        branchIndexes.push(index);
-      }
-    }
-    return branchIndexes;
+  /** The offer's branches have the indexes from this one up to the next offer's. */
+  getStartIndex(offerIndex: number): number {
+    return this.startIndexes[offerIndex] ?? this.branches.length;
   }
 
-  findNearestBranch(
-    branchIndexes: number[],
-    origin: UnitVector,
-  ): NearestBranch {
-    const nearest: NearestBranch = {
-      branchIndex: undefined,
-      squaredDistance: SQUARED_DISTANCE_WITHOUT_BRANCH,
-    };
-    for (const branchIndex of branchIndexes) {
-      const x = getCell(this.vectors.x, branchIndex) - origin.x;
-      const y = getCell(this.vectors.y, branchIndex) - origin.y;
-      const z = getCell(this.vectors.z, branchIndex) - origin.z;
-      const squaredDistance = x * x + y * y + z * z;
-      if (squaredDistance < nearest.squaredDistance) {
-        nearest.branchIndex = branchIndex;
-        nearest.squaredDistance = squaredDistance;
-      }
+  /** True for every branch without `bounds`. */
+  isInside(branchIndex: number, bounds?: Bounds | null): boolean {
+    if (!bounds) {
+      return true;
     }
-    return nearest;
-  }
-
-  private isInside(
-    branchIndex: number,
-    {north, south, east, west}: Bounds,
-  ): boolean {
+    const {north, south, east, west} = bounds;
     const lat = getCell(this.latitudes, branchIndex);
     const lng = getCell(this.longitudes, branchIndex);
     return south <= lat && lat <= north && west <= lng && lng <= east;
+  }
+
+  findFirstBranchIndex(
+    offerIndex: number,
+    bounds?: Bounds | null,
+  ): number | undefined {
+    const endIndex = this.getStartIndex(offerIndex + 1);
+    for (
+      let index = this.getStartIndex(offerIndex);
+      index < endIndex;
+      index++
+    ) {
+      if (this.isInside(index, bounds)) {
+        return index;
+      }
+    }
+    return undefined;
+  }
+
+  findNearestBranch(
+    offerIndex: number,
+    origin: UnitVector,
+    bounds?: Bounds | null,
+  ): NearestBranch {
+    const endIndex = this.getStartIndex(offerIndex + 1);
+    let branchIndex: number | undefined;
+    let minSquaredDistance = SQUARED_DISTANCE_WITHOUT_BRANCH;
+    for (
+      let index = this.getStartIndex(offerIndex);
+      index < endIndex;
+      index++
+    ) {
+      const x = getCell(this.vectors.x, index) - origin.x;
+      const y = getCell(this.vectors.y, index) - origin.y;
+      const z = getCell(this.vectors.z, index) - origin.z;
+      const squaredDistance = x * x + y * y + z * z;
+      if (
+        squaredDistance < minSquaredDistance &&
+        this.isInside(index, bounds)
+      ) {
+        branchIndex = index;
+        minSquaredDistance = squaredDistance;
+      }
+    }
+    return {branchIndex, squaredDistance: minSquaredDistance};
   }
 }

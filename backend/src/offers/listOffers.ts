@@ -13,8 +13,8 @@ import {createMarkers} from './markers';
 import {findOfferMatches, type OfferMatches} from './offerMatches';
 import {createOfferSummary} from './offerSummary';
 
-/** Ranks for each earth radius: one rank is about 6 cm. */
-const DISTANCE_RANK_SCALE = 1e8;
+/** Ranks for each earth radius: one rank is under 1 mm. */
+const DISTANCE_RANK_SCALE = 1e10;
 
 function sortByDistance(
   {table: {branchTable}, offerIndexes}: OfferMatches,
@@ -23,10 +23,10 @@ function sortByDistance(
 ): number[] {
   const origin = convertToUnitVector(userCoordinates);
   return sortByRank(offerIndexes, offerIndex => {
-    const branchIndexes = branchTable.findBranchIndexes(offerIndex, bounds);
     const {squaredDistance} = branchTable.findNearestBranch(
-      branchIndexes,
+      offerIndex,
       origin,
+      bounds,
     );
     return Math.round(Math.sqrt(squaredDistance) * DISTANCE_RANK_SCALE);
   });

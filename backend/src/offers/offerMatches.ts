@@ -35,7 +35,8 @@ function findRequestedIndexes(
   }
   if (bounds) {
     offerIndexes = offerIndexes.filter(
-      index => table.branchTable.findBranchIndexes(index, bounds).length > 0,
+      index =>
+        table.branchTable.findFirstBranchIndex(index, bounds) !== undefined,
     );
   }
   return offerIndexes;

@@ -38,11 +38,13 @@ function selectBranch(
   offerIndex: number,
   {bounds, origin}: BranchSelection,
 ): Branch | null {
-  const branchIndexes = branchTable.findBranchIndexes(offerIndex, bounds);
   const branchIndex = origin
-    ? branchTable.findNearestBranch(branchIndexes, convertToUnitVector(origin))
-        .branchIndex
-    : branchIndexes[0];
+    ? branchTable.findNearestBranch(
+        offerIndex,
+        convertToUnitVector(origin),
+        bounds,
+      ).branchIndex
+    : branchTable.findFirstBranchIndex(offerIndex, bounds);
   return branchIndex === undefined ? null : branchTable.getBranch(branchIndex);
 }
 
