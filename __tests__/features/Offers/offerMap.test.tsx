@@ -66,6 +66,30 @@ describe('a pin', () => {
     expect(screen.getByLabelText(getHeartName(offer))).toBeChecked();
   });
 
+  it('at the edge moves the map until it is clear of the edge and its card', async () => {
+    const offer = await createOfferAt(LEND);
+    await renderMap(offer);
+    await screen.findByLabelText(getPinName(offer));
+    await panMap({lat: LEND.lat + 0.019, lng: LEND.lng + 0.019});
+
+    await pressControl(getPinName(offer));
+
+    const {north, south, east, west} = getMapProps().targetBounds;
+    expect((LEND.lat - south) / (north - south)).toBeCloseTo(0.42);
+    expect((LEND.lng - west) / (east - west)).toBeCloseTo(0.22);
+  });
+
+  it('in the middle leaves the map where it is', async () => {
+    const offer = await createOfferAt(LEND);
+    await renderMap(offer);
+    await panMap(LEND);
+    const {targetBounds} = getMapProps();
+
+    await pressControl(getPinName(offer));
+
+    expect(getMapProps().targetBounds).toBe(targetBounds);
+  });
+
   it('is deselected by a press on the background', async () => {
     const offer = await createOfferAt(LEND);
     await renderMap(offer);

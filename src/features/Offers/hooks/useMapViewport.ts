@@ -1,6 +1,10 @@
 import type {Bounds, Coordinates} from '@zuckerl/contracts';
 import {useMemo, useState} from 'react';
-import {areBoundsSimilar, getNeighborhoodBounds} from '../utils/mapBounds';
+import {
+  areBoundsSimilar,
+  getNeighborhoodBounds,
+  getRevealingBounds,
+} from '../utils/mapBounds';
 import type {OfferFilters} from './useOfferFilters';
 
 interface Viewport {
@@ -16,6 +20,8 @@ interface MapViewport extends Viewport {
   searchVisibleArea: () => void;
   /** Moves the map and searches there. */
   showBounds: (bounds: Bounds) => void;
+  /** Moves the map if a marker at `position` is not fully visible, without a new search. */
+  revealMarker: (position: Coordinates) => void;
 }
 
 function createViewport(bounds: Bounds): Viewport {
@@ -43,6 +49,15 @@ export function useMapViewport(
     }));
   }
 
+  function revealMarker(position: Coordinates): void {
+    setViewport(current => {
+      const bounds = getRevealingBounds(position, current.visibleBounds);
+      return bounds
+        ? {...current, targetBounds: bounds, visibleBounds: bounds}
+        : current;
+    });
+  }
+
   if (startBounds !== previousStartBounds) {
     setPreviousStartBounds(startBounds);
     if (areBoundsSimilar(previousStartBounds, viewport.visibleBounds)) {
@@ -63,6 +78,7 @@ export function useMapViewport(
     setVisibleBounds: visibleBounds =>
       setViewport(current => ({...current, visibleBounds})),
     searchVisibleArea,
+    revealMarker,
     showBounds: bounds => setViewport(createViewport(bounds)),
   };
 }

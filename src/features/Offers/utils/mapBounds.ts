@@ -13,6 +13,8 @@ const MIN_SEPARABLE_DISTANCE_METERS = 30;
 const MIN_ZOOM_FACTOR = 1.3;
 /** A smaller movement of an edge, as a fraction of the span, counts as rounding by the map. */
 const MOVEMENT_TOLERANCE = 0.08;
+/** The fractions of the map that would cut off or cover a selected marker. Its card is at the bottom. */
+const MARKER_MARGINS = {top: 0.22, bottom: 0.42, side: 0.22};
 
 function getCenter({north, south, east, west}: Bounds): Coordinates {
   return {lat: (north + south) / 2, lng: (east + west) / 2};
@@ -74,6 +76,40 @@ export function getClusterZoomBounds(
       MIN_SEPARABLE_DISTANCE_METERS &&
     getLatitudeSpan(searchedBounds) / latitudeSpan >= MIN_ZOOM_FACTOR;
   return isSeparable ? createBounds(center, latitudeSpan, aspectRatio) : null;
+}
+
+/** How far `value` lies above `max`, or as a negative number below `min`. */
+function getOvershoot(value: number, min: number, max: number): number {
+  return value - Math.min(max, Math.max(min, value));
+}
+
+/** Shifts the visible bounds just enough to show a selected marker whole, or returns null if it is. */
+export function getRevealingBounds(
+  {lat, lng}: Coordinates,
+  {north, south, east, west}: Bounds,
+): Bounds | null {
+  const {top, bottom, side} = MARKER_MARGINS;
+  const height = north - south;
+  const width = east - west;
+  const latitudeShift = getOvershoot(
+    lat,
+    south + height * bottom,
+    north - height * top,
+  );
+  const longitudeShift = getOvershoot(
+    lng,
+    west + width * side,
+    east - width * side,
+  );
+  if (latitudeShift === 0 && longitudeShift === 0) {
+    return null;
+  }
+  return {
+    north: Math.min(90, north + latitudeShift),
+    south: south + latitudeShift,
+    east: east + longitudeShift,
+    west: west + longitudeShift,
+  };
 }
 
 export function areBoundsSimilar(first: Bounds, second: Bounds): boolean {

@@ -52,6 +52,7 @@ export function OfferMap({filters, aspectRatio}: OfferMapProps): ReactElement {
       viewport.showBounds(zoomBounds);
     } else {
       selectMarker(marker.id);
+      viewport.revealMarker(marker);
     }
   }
 
