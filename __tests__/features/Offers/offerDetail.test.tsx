@@ -187,6 +187,14 @@ describe('an offer that cannot be loaded', () => {
     expect(await screen.findByText('No longer available')).toBeVisible();
   });
 
+  it('leads to Home when it is no longer available', async () => {
+    await renderApp({path: 'offers/missing'});
+
+    await pressControl('See what’s new');
+
+    expect(await screen.findByText('New in your city')).toBeVisible();
+  });
+
   it('is no longer available offline once its copy has expired', async () => {
     const offer = buildOfferSummary({expiresAt: DISTANT_PAST});
     await storeSavedOffers([offer]);

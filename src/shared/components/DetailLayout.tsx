@@ -1,12 +1,8 @@
 import {LinearGradient} from 'expo-linear-gradient';
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useContentInsets} from '../hooks/useContentInsets';
+import {useHeroHeight} from '../hooks/useHeroHeight';
 import type {IllustrationName} from '../res/illustrations';
 import {BADGE_OVERHANG, styles} from '../styles/DetailLayout.styles';
 import {lightTheme, MIN_TOUCH_TARGET} from '../styles/themes';
@@ -19,7 +15,6 @@ import {RemoteImage, type RemoteImageProps} from './RemoteImage';
 import {StickyFooter} from './StickyFooter';
 import {Stripes} from './Stripes';
 
-const MAX_HERO_SCREEN_FRACTION = 0.38;
 const SHADE_COLORS = [
   lightTheme.colors.heroShade,
   lightTheme.colors.heroShadeEnd,
@@ -69,7 +64,7 @@ function HeroContent({hero}: {hero: Hero}): ReactElement {
 export function DetailLayout({
   title,
   hero,
-  heroHeight = 272,
+  heroHeight,
   badge,
   actions,
   footer,
@@ -78,10 +73,7 @@ export function DetailLayout({
   children,
 }: DetailLayoutProps): ReactElement {
   const insets = useContentInsets();
-  const height = Math.min(
-    heroHeight,
-    Math.round(useWindowDimensions().height * MAX_HERO_SCREEN_FRACTION),
-  );
+  const height = useHeroHeight(heroHeight);
   const [isHeroVisible, setIsHeroVisible] = useState(true);
   const heroEndOffset =
     height -

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import type {QueryState} from '../api/queryState';
+import {DetailSkeleton} from './DetailSkeleton';
 import {QueryStateView} from './QueryStateView';
 import {Screen} from './Screen';
 
@@ -14,8 +15,11 @@ export function DetailStateView<Data>({
   query,
   children,
 }: DetailStateViewProps<Data>): ReactNode {
+  if (query.data === undefined && query.errorReason === null) {
+    return <DetailSkeleton />;
+  }
   const content = (
-    <QueryStateView query={query} skeletonCards={['cover', 'text', 'text']}>
+    <QueryStateView query={query} skeletonCards={[]}>
       {children}
     </QueryStateView>
   );

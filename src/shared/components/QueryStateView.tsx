@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {QueryState} from '../api/queryState';
+import {useAppNavigation} from '../routes/useAppNavigation';
 import {styles} from '../styles/QueryStateView.styles';
 import {ListSkeleton, type SkeletonVariant} from './ListSkeleton';
 import {Notice} from './Notice';
@@ -13,6 +14,23 @@ interface QueryStateViewProps<Data> {
   /** For one section of a screen: a failure is a notice instead of a full-height message. */
   isInline?: boolean;
   children: (data: Data) => ReactNode;
+}
+
+function NotFoundMessage(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <StatusMessage
+      illustration="hourglassDone"
+      title={t('common.notFound.title')}
+      description={t('common.notFound.description')}
+      action={{
+        label: t('common.notFound.action'),
+        onPress: () => navigation.popTo('MainTabs', {screen: 'Home'}),
+      }}
+    />
+  );
 }
 
 /** Renders a query's data, or else its loading, offline, error or not-found state. */
@@ -31,13 +49,7 @@ export function QueryStateView<Data>({
     return <ListSkeleton cards={skeletonCards} />;
   }
   if (errorReason === 'not-found' && !isInline) {
-    return (
-      <StatusMessage
-        illustration="hourglassDone"
-        title={t('common.notFound.title')}
-        description={t('common.notFound.description')}
-      />
-    );
+    return <NotFoundMessage />;
   }
 
   const isOffline = errorReason === 'offline';

@@ -2,13 +2,21 @@ import {LIMITS} from '@zuckerl/contracts';
 import debounce from 'lodash.debounce';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {useUnistyles} from 'react-native-unistyles';
 import {styles} from '../styles/SearchField.styles';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
 const DEFAULT_DEBOUNCE_MS = 250;
+/** With larger text, a descriptive placeholder would be cut off. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
 interface SearchFieldProps {
   placeholder: string;
@@ -29,6 +37,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
   const {theme} = useUnistyles();
+  const {fontScale} = useWindowDimensions();
   const [text, setText] = useState(initialQuery);
   const scheduleSearch = useMemo(
     () => debounce(onSearch, debounceMs),
@@ -51,7 +60,11 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={
+          fontScale > MAX_PLACEHOLDER_FONT_SCALE
+            ? t('common.search')
+            : placeholder
+        }
         placeholderTextColor={theme.colors.textSecondary}
         value={text}
         onChangeText={changeText}

@@ -5,6 +5,7 @@ import {Screen} from '@/shared/components/Screen';
 import {SignInPrompt} from '@/shared/components/SignInPrompt';
 import {StatusMessage} from '@/shared/components/StatusMessage';
 import type {RootScreenProps} from '@/shared/routes/routeParams';
+import {useAppNavigation} from '@/shared/routes/useAppNavigation';
 import {useSession} from '@/shared/session/useSession';
 import {RedemptionTicket} from '../components/RedemptionTicket';
 import {useRedemption} from '../hooks/useRedemption';
@@ -15,6 +16,7 @@ function RedemptionContent({
   redemptionId: string;
 }): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const query = useRedemption(redemptionId);
 
   if (query.data) {
@@ -31,6 +33,10 @@ function RedemptionContent({
           illustration="magnifyingGlassTiltedLeft"
           title={t('redemptions.ticket.notFoundTitle')}
           description={t('redemptions.ticket.notFoundDescription')}
+          action={{
+            label: t('redemptions.list.title'),
+            onPress: () => navigation.popTo('MyRedemptions'),
+          }}
         />
       ) : (
         <QueryStateView query={query} skeletonCards={['compact', 'cover']}>

@@ -13,7 +13,7 @@ export function StorageFaultNotice({
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const retryAction = {
-    label: t('common.retry'),
+    label: t('todo.storage.retry'),
     onPress: () => dispatch(retryTaskStorage()),
   };
 

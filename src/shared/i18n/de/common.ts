@@ -15,6 +15,7 @@ export const common: typeof english = {
   signInFirst: 'Melde dich zuerst an',
   loading: 'Wird geladen',
   optional: '(optional)',
+  search: 'Suchen',
   clearSearch: 'Suche löschen',
   openSettings: 'Einstellungen öffnen',
   earlyAccess: 'Vorab für dich',
@@ -45,7 +46,7 @@ export const common: typeof english = {
     lastUpdated: 'Stand: {{time}}',
     title: 'Keine Verbindung',
     description:
-      'Das ist noch nicht auf deinem Handy gespeichert. Es lädt, sobald du wieder online bist.',
+      'Das ist noch nicht am Handy gespeichert. Es lädt, sobald du online bist.',
   },
   loadError: {
     title: 'Das hat nicht geklappt',
@@ -57,6 +58,7 @@ export const common: typeof english = {
     title: 'Nicht mehr verfügbar',
     description:
       'Das ist abgelaufen oder wurde entfernt. Es gibt aber noch viel zu entdecken.',
+    action: 'Zur Startseite',
   },
   crash: {
     title: 'Hoppla, da ist was kaputt',

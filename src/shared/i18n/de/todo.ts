@@ -67,6 +67,7 @@ export const todo: typeof english = {
     cancel: 'Weiter bearbeiten',
   },
   storage: {
+    retry: 'Jetzt speichern',
     unreadable: {
       title: 'Deine Aufgaben laden nicht',
       message:

@@ -13,6 +13,7 @@ export const common = {
   signInFirst: 'Sign in first',
   loading: 'Loading',
   optional: '(optional)',
+  search: 'Search',
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   earlyAccess: 'Early access',
@@ -54,6 +55,7 @@ export const common = {
     title: 'No longer available',
     description:
       'This has ended or was taken down. There’s plenty more to discover.',
+    action: 'See what’s new',
   },
   crash: {
     title: 'Oops, something broke',

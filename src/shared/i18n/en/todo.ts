@@ -64,6 +64,7 @@ export const todo = {
     cancel: 'Keep editing',
   },
   storage: {
+    retry: 'Retry',
     unreadable: {
       title: 'Your tasks didn’t load',
       message:

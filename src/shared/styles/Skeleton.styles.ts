@@ -38,5 +38,12 @@ export const styles = StyleSheet.create(theme => ({
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.surfaceMuted,
   }),
+  detail: {flex: 1, overflow: 'hidden'},
+  hero: (height: number) => ({height}),
+  panel: {
+    height: 180,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.background,
+  },
   sweep: {position: 'absolute', top: 0, bottom: 0, left: -160, width: 160},
 }));
