@@ -42,7 +42,10 @@ export function PageHeader({
           </IconButton>
         )}
         <Box sx={{minWidth: 0}}>
-          <Typography variant="h1" sx={clampLines(2)}>
+          {/* With a lower line height, the umlauts of a hidden third line show. */}
+          <Typography
+            variant="h1"
+            sx={{...clampLines(2), lineHeight: 1.35, pt: 0.5}}>
             {title}
           </Typography>
           {description && (

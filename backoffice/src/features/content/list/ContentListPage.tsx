@@ -16,6 +16,7 @@ import {ListResults} from './ListResults';
 
 /** ListResults shows a failure in place, instead of react-admin's notification. */
 const QUERY_OPTIONS = {onError: () => undefined};
+const NAME_ORDER = {field: 'name', order: 'ASC'} as const;
 
 export default function ContentListPage({
   collectionName,
@@ -25,7 +26,10 @@ export default function ContentListPage({
   const translate = useMessages();
 
   return (
-    <ListBase perPage={PAGE_SIZE} queryOptions={QUERY_OPTIONS}>
+    <ListBase
+      sort={collectionName === 'cities' ? NAME_ORDER : undefined}
+      perPage={PAGE_SIZE}
+      queryOptions={QUERY_OPTIONS}>
       <PageHeader
         title={translate(`pages.${collectionName}`)}
         description={translate(`collections.${collectionName}.description`)}
