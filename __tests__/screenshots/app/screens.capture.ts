@@ -47,6 +47,13 @@ const SCROLLED_SCREEN_NAMES = [
   'offer',
   'contest',
 ] as const;
+const EARLY_ACCESS_SCREEN_NAMES = [
+  'home',
+  'offers',
+  'offer',
+  'contests',
+  'contest',
+] as const;
 
 scenario('content', async ({openApp}) => {
   const app = await openApp('', {account: await signInAs('user')});
@@ -79,6 +86,14 @@ for (const backend of ['empty', 'error', 'offline', 'worst-case'] as const) {
     }
   });
 }
+
+scenario('early access', async ({openApp}) => {
+  const app = await openApp('', {backend: 'early-access'});
+  for (const screenName of EARLY_ACCESS_SCREEN_NAMES) {
+    await app.openPath(QUERY_PATHS[screenName]);
+    await app.captureState(`${screenName}-early-access`);
+  }
+});
 
 // One launch for each screen, because the first request timeout takes the whole app offline.
 for (const [screenName, path] of Object.entries(QUERY_PATHS)) {

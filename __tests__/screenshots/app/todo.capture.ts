@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import type {Task} from '@/features/Todo/types/task';
 import {DAY_MS, DISTANT_PAST} from '../../support/builders';
 import {serializeSlice} from '../../support/storedState';
@@ -22,6 +23,27 @@ function buildStorage(tasks: Partial<Task>[]): Record<string, string> {
     ...task,
   }));
   return {[STORAGE_KEY]: serializeSlice({items})};
+}
+
+/** Makes reading or writing the tasks throw. */
+function failStorage(
+  page: Page,
+  methodName: 'getItem' | 'setItem',
+): Promise<unknown> {
+  return page.addInitScript(
+    ([name, failingKey]) => {
+      const originalMethod = Storage.prototype[name];
+      Object.assign(Storage.prototype, {
+        [name](this: Storage, key: string, value: string) {
+          if (key === failingKey) {
+            throw new Error(`injected ${name} fault`);
+          }
+          return originalMethod.call(this, key, value);
+        },
+      });
+    },
+    [methodName, STORAGE_KEY] as const,
+  );
 }
 
 const OPEN_TASKS: Partial<Task>[] = [
@@ -56,6 +78,38 @@ for (const [stateName, storage] of Object.entries(STORAGE_BY_STATE)) {
   });
 }
 
+scenario('unreadable storage', async ({openApp}) => {
+  const app = await openApp('todo', {
+    beforeLaunch: page => failStorage(page, 'getItem'),
+  });
+  await app.captureState('storage-unreadable');
+});
+
+scenario('full storage', async ({openApp, messages: {todo}}) => {
+  const app = await openApp('todo', {
+    storage: STORAGE_BY_STATE.list,
+    beforeLaunch: page => failStorage(page, 'setItem'),
+  });
+  await app.waitForText(todo.storage.unsaved.title);
+  await app.captureState('storage-unsaved');
+});
+
+scenario('swipe', async ({openApp}) => {
+  const app = await openApp('todo', {storage: STORAGE_BY_STATE.list});
+  const title = app.page.getByText('Zugticket kaufen');
+  await title.hover();
+  const {x, y, width, height} = await title.evaluate(node =>
+    node.getBoundingClientRect().toJSON(),
+  );
+  const dragBy = (distance: number): Promise<void> =>
+    app.page.mouse.move(x + width / 2 + distance, y + height / 2, {steps: 12});
+  await app.page.mouse.down();
+  await dragBy(130);
+  await app.captureGesture('swipe-complete');
+  await dragBy(-130);
+  await app.captureGesture('swipe-delete');
+});
+
 scenario('existing task', async ({openApp}) => {
   const app = await openApp('todo', {storage: STORAGE_BY_STATE.list});
   await app.captureSheet('editor', () => app.pressControl('Zugticket kaufen'));
@@ -67,7 +121,12 @@ scenario('new task', async ({openApp, messages: {todo}}) => {
   await app.captureSheet('editor-invalid', async () => {
     await app.pressControl(todo.addTask);
     await app.pressControl(todo.due.add);
-    await app.pressControl(todo.reminder.label, 'switch');
-    await app.pressControl(todo.editor.save);
+    // A real click would scroll the page while the sheet is still growing.
+    await app.page
+      .getByRole('switch', {name: todo.reminder.label})
+      .dispatchEvent('click');
+    await app.page
+      .getByRole('button', {name: todo.editor.save})
+      .dispatchEvent('click');
   });
 });

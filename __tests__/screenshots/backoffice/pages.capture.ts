@@ -1,6 +1,7 @@
 import {CONTENT_COLLECTION_NAMES} from '@zuckerl/contracts';
 import {scenario} from '../support/backofficeScenario';
 import {OFFER_ID} from '../support/demoContent';
+import {PHONE_DISPLAYS} from '../support/displays';
 
 const LIST_ROUTES = {
   offers: '/offers',
@@ -35,6 +36,15 @@ for (const backend of [
     }
   });
 }
+
+scenario('pages on a phone', async ({openBackoffice}) => {
+  const backoffice = await openBackoffice('/', {displays: PHONE_DISPLAYS});
+  const routes = {...ALL_ROUTES, import: '/import', push: '/pushes/create'};
+  for (const [pageName, route] of Object.entries(routes)) {
+    await backoffice.openRoute(route);
+    await backoffice.captureState(`${pageName}-content`);
+  }
+});
 
 scenario('collections', async ({openBackoffice}) => {
   const backoffice = await openBackoffice('/offers/missing');

@@ -27,6 +27,19 @@ const WORST_CASE_FIELDS = new Map([
   ['imageUrl', 'https://images.invalid/cover.webp'],
 ]);
 
+/** Rewrites the response, because saved records would appear in the other scenarios' lists. */
+async function replaceFields(
+  route: Route,
+  valuesByField: Map<string, unknown>,
+): Promise<void> {
+  const response = await route.fetch();
+  const json = JSON.parse(
+    await response.text(),
+    (fieldName, value) => valuesByField.get(fieldName) ?? value,
+  );
+  await route.fulfill({response, json});
+}
+
 const ROUTE_HANDLERS = {
   loading: () => Promise.resolve(),
   offline: route => route.abort('internetdisconnected'),
@@ -41,15 +54,9 @@ const ROUTE_HANDLERS = {
       headers: CORS_HEADERS,
       json: {error: {status: 'INTERNAL', details: {reason: 'server-error'}}},
     }),
-  // Rewrites the responses, because saved records would appear in the other scenarios' lists.
-  'worst-case': async route => {
-    const response = await route.fetch();
-    const json = JSON.parse(
-      await response.text(),
-      (fieldName, value) => WORST_CASE_FIELDS.get(fieldName) ?? value,
-    );
-    await route.fulfill({response, json});
-  },
+  'worst-case': route => replaceFields(route, WORST_CASE_FIELDS),
+  'early-access': route =>
+    replaceFields(route, new Map([['isEarlyAccess', true]])),
 } satisfies Record<string, (route: Route) => Promise<void>>;
 
 export type BackendBehavior = keyof typeof ROUTE_HANDLERS;

@@ -18,6 +18,8 @@ export interface PageDriver {
   setDisplay: (display: Display) => Promise<void>;
   /** Saves the current state on each display, in light and dark. */
   captureState: (stateName: string, displays?: Displays) => Promise<void>;
+  /** Like `captureState`, but leaves the mouse where it is. */
+  captureGesture: (stateName: string) => Promise<void>;
 }
 
 interface DriverOptions {
@@ -79,12 +81,10 @@ export async function createPageDriver(
     }
   }
 
-  async function captureState(
+  async function saveScreenshots(
     stateName: string,
     targetDisplays = displays,
   ): Promise<void> {
-    // A phone has no hover state.
-    await page.mouse.move(0, 0);
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({colorScheme});
       for (const display of targetDisplays) {
@@ -111,7 +111,12 @@ export async function createPageDriver(
   return {
     page,
     setDisplay,
-    captureState,
+    captureGesture: saveScreenshots,
+    async captureState(stateName, targetDisplays) {
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
+      await saveScreenshots(stateName, targetDisplays);
+    },
     pressControl: (name, role = 'button') =>
       page.getByRole(role, {name}).first().click(),
     typeText: (label, text) =>
