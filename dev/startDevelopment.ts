@@ -5,6 +5,7 @@ import {
   getActiveEnvironment,
   type ActiveEnvironment,
 } from './emulators/activeEnvironment';
+import {forwardPort} from './emulators/forwardPort';
 import {LOOPBACK_HOST} from './environments';
 import {TEST_LOGINS} from './testLogins';
 
@@ -80,6 +81,11 @@ function printSummary(
 async function startDevelopment(): Promise<void> {
   const environment = getActiveEnvironment();
   const appServer = createAppServer(process.argv[2], environment);
+  const {host, ports} = environment;
+  if (host !== LOOPBACK_HOST) {
+    await forwardPort({host, port: ports.auth}, ports.auth);
+    await forwardPort({host, port: ports.functions}, ports.functions);
+  }
   const {commands, result} = concurrently(
     [
       {

@@ -12,13 +12,14 @@ import {
 } from '../environments';
 import {createBackendSecrets, createBackendSettings} from './backendVariables';
 
-function createFirebaseConfig(host: string, ports: Ports): object {
+/** Every host is loopback: Node's inspector, which runs any code, listens on the host of `functions`. */
+function createFirebaseConfig(ports: Ports): object {
   return {
     functions: {source: 'functions', runtime: 'nodejs22'},
     firestore: {rules: 'firestore.rules'},
     emulators: {
-      auth: {host, port: ports.auth},
-      functions: {host, port: ports.functions},
+      auth: {host: LOOPBACK_HOST, port: ports.auth},
+      functions: {host: LOOPBACK_HOST, port: ports.functions},
       firestore: {
         host: LOOPBACK_HOST,
         port: ports.firestore,
@@ -63,7 +64,7 @@ export async function writeEmulatorProject(
   );
   await writeFile(
     configPath,
-    JSON.stringify(createFirebaseConfig(host, ports), null, 2),
+    JSON.stringify(createFirebaseConfig(ports), null, 2),
   );
   await copyFile(
     path.join(BACKEND_DIRECTORY, 'firestore.rules'),
