@@ -1,7 +1,7 @@
 // Each measurement covers a launch of the whole app and the scenario after it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {screen} from '@testing-library/react-native';
-import {measureRenders} from 'reassure';
+import {cleanupAsync, render, screen} from '@testing-library/react-native';
+import {configure, measureRenders} from 'reassure';
 import {App} from '@/App';
 import {createOffer} from '../support/emulatorBackend';
 import {getHeartName} from '../support/offerControls';
@@ -14,6 +14,9 @@ import {createTestPhone} from '../support/testPhone';
 
 const RUN_COUNT = 5;
 const COUNTDOWN_PATTERN = /^\d\d:\d\d$/;
+
+// The synchronous `cleanup` returns before the app is unmounted, which overlaps the next run.
+configure({testingLibrary: {render, cleanup: cleanupAsync}});
 
 async function measureLaunch(
   launchOptions: Parameters<typeof prepareLaunch>[1],
