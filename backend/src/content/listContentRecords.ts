@@ -1,6 +1,5 @@
 import type {
   CallableInput,
-  ContentCollectionName,
   ContentListItem,
   ContentRecord,
   ContentState,
