@@ -45,7 +45,12 @@ export function PageHeader({
           {/* With a lower line height, the umlauts of a hidden third line show. */}
           <Typography
             variant="h1"
-            sx={{...clampLines(2), lineHeight: 1.35, pt: 0.5}}>
+            sx={{
+              ...clampLines(2),
+              fontSize: {xs: '1.5rem', sm: '2rem'},
+              lineHeight: 1.35,
+              pt: {xs: 1, sm: 0.5},
+            }}>
             {title}
           </Typography>
           {description && (
