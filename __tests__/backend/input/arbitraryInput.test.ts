@@ -1,7 +1,7 @@
 import {CALLABLE_NAMES} from '@zuckerl/contracts';
 import fc from 'fast-check';
 import type {Auth, UserRecord} from 'firebase-admin/auth';
-import {getCachedValue} from '../../../backend/src/catalog/getCachedValue';
+import {getCachedValue} from '../../../backend/src/core/getCachedValue';
 import {DEFAULT_TEST_TIME} from '../../support/testBackend';
 import {createCallableFixture, type Call} from '../support/callableFixture';
 import {collectOutcomes} from '../support/outcomes';

@@ -1,4 +1,4 @@
-import {getCachedValue} from './getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import type {SearchDocument} from './searchDocument';
 
 /** An inverted index of one field of all documents. */

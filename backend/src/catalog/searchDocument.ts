@@ -1,5 +1,5 @@
 import {foldSearchText} from '@zuckerl/contracts';
-import {getCachedValue} from './getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 
 export interface SearchTexts {
   /** Names and titles; a match here ranks first. */

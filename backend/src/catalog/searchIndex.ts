@@ -1,6 +1,6 @@
 import {foldSearchText} from '@zuckerl/contracts';
 import SearchableMap from 'minisearch/SearchableMap';
-import {getCachedValue} from './getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import {
   createSearchCorpus,
   MAX_TERM_SCORE,

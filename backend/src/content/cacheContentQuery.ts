@@ -2,7 +2,7 @@ import type {ContentCollectionName, ContentRecords} from '@zuckerl/contracts';
 import {getViennaDate, getViennaDayEnd} from '@zuckerl/contracts/viennaTime';
 import type {Firestore} from 'firebase-admin/firestore';
 import {LRUCache} from 'lru-cache';
-import {getCachedValue} from '../catalog/getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import type {ServerContext} from '../core/serverContext';
 import {getContentCollection, getVersionDocument} from './contentStore';
 

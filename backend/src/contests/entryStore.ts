@@ -5,6 +5,7 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import {getCollection} from '../core/getCollection';
+import {getOwnedDocument} from '../core/ownedDocuments';
 
 export interface StoredEntry extends ContestEntry {
   /** When the SMTP server accepted the winner's mail. */
@@ -24,5 +25,5 @@ export function getEntryDocument(
   contestId: string,
   userId: string,
 ): DocumentReference<StoredEntry> {
-  return getEntryCollection(firestore).doc(`${contestId}_${userId}`);
+  return getOwnedDocument(getEntryCollection(firestore), contestId, userId);
 }

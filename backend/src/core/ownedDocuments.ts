@@ -15,29 +15,28 @@ export async function readOwnedDocuments<Document>(
   return docs.map(document => document.data());
 }
 
-/**
- * Reads a user's entries or votes for one page of contests or polls, by the value of
- * `parentField`. An `in` filter takes at most 30 values, which is `PAGE_SIZE`.
- */
-export async function readOwnedDocumentsByParent<
-  Document extends {userId: string},
->(
+/** A user's entry or vote. Its id allows only one for each contest or poll. */
+export function getOwnedDocument<Document>(
+  collection: CollectionReference<Document>,
+  parentId: string,
+  userId: string,
+): DocumentReference<Document> {
+  return collection.doc(`${parentId}_${userId}`);
+}
+
+/** Reads a user's entry or vote for each of `parents`, in their order. A guest has none. */
+export async function readOwnedDocumentsByParent<Document extends object>(
   collection: CollectionReference<Document>,
   userId: string | null,
-  parentField: keyof Document & string,
   parents: {id: string}[],
-): Promise<Map<string, Document>> {
+): Promise<(Document | undefined)[]> {
   if (userId === null || parents.length === 0) {
-    return new Map();
+    return [];
   }
-  const parentIds = parents.map(parent => parent.id);
-  const {docs} = await collection
-    .where('userId', '==', userId)
-    .where(parentField, 'in', parentIds)
-    .get();
-  return new Map(
-    docs.map(document => [String(document.get(parentField)), document.data()]),
+  const snapshots = await collection.firestore.getAll(
+    ...parents.map(({id}) => getOwnedDocument(collection, id, userId)),
   );
+  return snapshots.map(snapshot => snapshot.data() as Document | undefined);
 }
 
 /** `addWrite` must make the document stop matching `userId`. */

@@ -126,12 +126,11 @@ export async function readCountedPage<Document>(
   query: Query<Document>,
   options: PageOptions<Document>,
 ): Promise<CountedPage<Document>> {
-  const page = await readPage(query, options);
-  const isOnlyPage = !options.cursor && page.nextCursor === null;
   // The count is ordered like the page, so that both use one index.
-  const totalCount = isOnlyPage
-    ? page.items.length
-    : await countDocuments(sortQuery(query, options));
+  const [page, totalCount] = await Promise.all([
+    readPage(query, options),
+    countDocuments(sortQuery(query, options)),
+  ]);
   return {...page, totalCount};
 }
 

@@ -1,6 +1,6 @@
 import type {CallableInput} from '@zuckerl/contracts';
 import {getViennaDate} from '@zuckerl/contracts/viennaTime';
-import {getCachedValue} from '../catalog/getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import type {CallContext} from '../core/endpoint';
 import {readProfile} from '../profiles/profileStore';
 import {isInEarlyAccess, isInPushAudience} from '../push/earlyAccess';

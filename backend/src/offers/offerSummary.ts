@@ -5,7 +5,7 @@ import {
   type Coordinates,
   type OfferSummary,
 } from '@zuckerl/contracts';
-import {getCachedValue} from '../catalog/getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import {omitStorageFields} from '../content/contentStore';
 import {convertToUnitVector, type BranchTable} from './branchTable';
 import type {StoredOffer} from './offerCatalog';

@@ -4,7 +4,7 @@ import {
   type OfferKind,
 } from '@zuckerl/contracts';
 import {LRUCache} from 'lru-cache';
-import {getCachedValue} from '../catalog/getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 import {BranchTable} from './branchTable';
 import {createColumn, type NumberColumn} from './numberColumn';
 import type {StoredOffer} from './offerCatalog';

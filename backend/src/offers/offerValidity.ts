@@ -1,6 +1,6 @@
 import type {Offer} from '@zuckerl/contracts';
 import {getViennaDayEnd} from '@zuckerl/contracts/viennaTime';
-import {getCachedValue} from '../catalog/getCachedValue';
+import {getCachedValue} from '../core/getCachedValue';
 
 /** Time zone conversion is slow, and offers share few dates. */
 const expiryInstantsByDate = new Map<string, string>();

@@ -46,14 +46,13 @@ export async function listPolls(
   const votes = await readOwnedDocumentsByParent(
     getVoteCollection(context.firestore),
     context.caller.userId,
-    'pollId',
     page.items,
   );
   return {
     ...page,
-    items: page.items.map(poll => ({
+    items: page.items.map((poll, index) => ({
       ...poll,
-      votedOptionId: votes.get(poll.id)?.optionId ?? null,
+      votedOptionId: votes[index]?.optionId ?? null,
     })),
   };
 }

@@ -4,6 +4,7 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import {getCollection} from '../core/getCollection';
+import {getOwnedDocument} from '../core/ownedDocuments';
 
 /** Totals are in the poll's vote counters, so deleting a vote leaves them unchanged. */
 interface Vote {
@@ -24,5 +25,5 @@ export function getVoteDocument(
   pollId: string,
   userId: string,
 ): DocumentReference<Vote> {
-  return getVoteCollection(firestore).doc(`${pollId}_${userId}`);
+  return getOwnedDocument(getVoteCollection(firestore), pollId, userId);
 }
