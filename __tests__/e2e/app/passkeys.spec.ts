@@ -4,6 +4,7 @@ import type {EmulatorAccount} from '../../../dev/emulators/emulatorClient';
 import {createAccount, emulatorClient} from '../../support/emulatorBackend';
 import {openPreview} from '../support/preview';
 import {expect, test} from '../support/test';
+import {addVirtualAuthenticator} from '../support/virtualAuthenticator';
 
 function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', {name, exact: true});
@@ -15,17 +16,7 @@ async function openPasskeyList(
   account: EmulatorAccount,
 ): Promise<Page> {
   const page = await openPreview(browser, {path: 'profile', account});
-  const session = await page.context().newCDPSession(page);
-  await session.send('WebAuthn.enable');
-  await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addVirtualAuthenticator(page);
   await getButton(page, 'Passkeys').click();
   return page;
 }

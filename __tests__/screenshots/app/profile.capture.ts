@@ -1,3 +1,4 @@
+import {addVirtualAuthenticator} from '../../e2e/support/virtualAuthenticator';
 import {createAccount} from '../../support/emulatorBackend';
 import {scenario} from '../support/appScenario';
 import {signInAs} from '../support/demoContent';
@@ -47,17 +48,7 @@ scenario('city', async ({openApp, messages: {common}}) => {
 scenario('passkeys', async ({openApp, messages: {auth}}) => {
   const app = await openApp('passkeys', {account: await createAccount()});
   await app.captureState('passkeys-empty');
-  const session = await app.page.context().newCDPSession(app.page);
-  await session.send('WebAuthn.enable');
-  await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addVirtualAuthenticator(app.page);
   await app.pressControl(auth.passkeys.add);
   await app.waitForText(auth.passkeys.neverUsed);
   await app.captureState('passkeys');

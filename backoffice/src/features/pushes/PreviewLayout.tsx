@@ -1,6 +1,7 @@
 import {Box, Stack, Typography} from '@mui/material';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {BrandSurface} from '../../shared/components/BrandSurface';
+import {PhoneNotch} from '../../shared/components/PhoneNotch';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {NotificationCard, type PushText} from './NotificationCard';
 
@@ -42,15 +43,7 @@ export function PreviewLayout({
             borderRadius: '48px 48px 0 0',
             mask: 'linear-gradient(to top, transparent, currentColor 96px)',
           }}>
-          <Box
-            sx={{
-              width: 96,
-              height: 26,
-              mx: 'auto',
-              borderRadius: '13px',
-              bgcolor: 'brand.phoneBezel',
-            }}
-          />
+          <PhoneNotch />
           <Typography
             aria-hidden
             align="center"

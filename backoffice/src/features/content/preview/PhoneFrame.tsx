@@ -1,6 +1,7 @@
 import {Box, Typography} from '@mui/material';
 import type {ContentCollectionName} from '@zuckerl/contracts';
 import type {ReactElement, ReactNode} from 'react';
+import {PhoneNotch} from '../../../shared/components/PhoneNotch';
 import {useMessages} from '../../../shared/i18n/useMessages';
 
 interface PhoneFrameProps {
@@ -38,15 +39,7 @@ export function PhoneFrame({
           borderRadius: '48px 48px 0 0',
           mask: 'linear-gradient(to top, transparent, currentColor 56px)',
         }}>
-        <Box
-          sx={{
-            width: 96,
-            height: 26,
-            mx: 'auto',
-            borderRadius: '13px',
-            bgcolor: 'brand.phoneBezel',
-          }}
-        />
+        <PhoneNotch />
         <Typography variant="h2" component="p" sx={{mt: 2, mb: 1.5}}>
           {translate(`pages.${collectionName}`)}
         </Typography>
