@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {SearchIndex} from '../../../backend/src/catalog/searchIndex';
 
 interface Shop {
@@ -70,6 +71,23 @@ describe('SearchIndex', () => {
     ];
 
     expect(searchShops(shops, 'pizza graz')).toEqual(['Pizza Forno']);
+  });
+
+  it('finds a short term at the start of a word, and a term of three letters anywhere', () => {
+    const textArbitrary = fc.stringMatching(/^[bcd ]{0,12}$/);
+    const termArbitrary = fc.stringMatching(/^[bcd]{1,3}$/);
+
+    fc.assert(
+      fc.property(fc.array(textArbitrary), termArbitrary, (names, term) => {
+        const substring = term.length < 3 ? ` ${term}` : term;
+        const expectedNames = names.filter(name =>
+          ` ${name}`.includes(substring),
+        );
+
+        expect(searchNames(names, term).sort()).toEqual(expectedNames.sort());
+      }),
+      {seed: 20270615},
+    );
   });
 
   it('omits similar spellings when the query matches as typed', () => {
