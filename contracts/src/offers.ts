@@ -191,6 +191,8 @@ export const offerCallables = {
       offerIds: createListField(idField.required(), LIMITS.savedOfferCount),
       /** Without it the order is relevance for a query, distance for `userCoordinates`, else newest. */
       sortOrder: createEnumField(['newest'] as const),
+      /** With `bounds`, lists only the offers that have a pin among the `markers`. */
+      itemScope: createEnumField(['pins'] as const),
     }),
   },
   getOffer: {access: 'public', schema: object({offerId: idField.required()})},

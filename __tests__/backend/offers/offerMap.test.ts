@@ -27,6 +27,23 @@ async function listMarkers(
 }
 
 describe('listOffers with bounds', () => {
+  it('lists no clustered offer for itemScope pins', async () => {
+    const backend = createTestBackend();
+    await backend.createOffer({
+      branches: [buildBranch(LEND), buildBranch(LEND)],
+    });
+    const {id} = await backend.createOffer({branches: [buildBranch(LIEBENAU)]});
+
+    const {items, markers} = await backend.call('listOffers', {
+      cityId: 'graz',
+      bounds: GRAZ_BOUNDS,
+      itemScope: 'pins',
+    });
+
+    expect(items).toMatchObject([{id}]);
+    expect(markers).toHaveLength(2);
+  });
+
   it("returns a pin with the card's fields for a branch inside the bounds, whatever the city", async () => {
     const backend = createTestBackend();
     const {id, partnerName, title, discountText, category, imageUrl} =

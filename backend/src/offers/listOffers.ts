@@ -2,6 +2,7 @@ import type {
   Bounds,
   CallableInput,
   Coordinates,
+  OfferMarker,
   OfferPage,
 } from '@zuckerl/contracts';
 import {sortByRank} from '../catalog/sortByRank';
@@ -55,17 +56,41 @@ function moveEarlyAccessFirst(
   ];
 }
 
+function selectPinnedMatches(
+  matches: OfferMatches,
+  markers: OfferMarker[],
+): OfferMatches {
+  const pinnedIndexes = new Set(
+    markers
+      .filter(marker => 'offerId' in marker)
+      .map(pin => matches.table.indexesById.get(pin.offerId)),
+  );
+  return {
+    ...matches,
+    offerIndexes: matches.offerIndexes.filter(index =>
+      pinnedIndexes.has(index),
+    ),
+  };
+}
+
 export async function listOffers(
   context: CallContext<'listOffers'>,
   request: CallableInput<'listOffers'>,
 ): Promise<OfferPage> {
-  const {cityId, bounds, userCoordinates, cursor} = request;
+  const {cityId, bounds, userCoordinates, itemScope, cursor} = request;
   const [matches, origin] = await Promise.all([
     findOfferMatches(context, request),
     userCoordinates ?? findCity(context, cityId),
   ]);
+  const markers = bounds
+    ? createMarkers(matches.table, matches.offerIndexes, bounds)
+    : undefined;
+  const listedMatches =
+    markers && itemScope === 'pins'
+      ? selectPinnedMatches(matches, markers)
+      : matches;
   const page = slicePage(
-    moveEarlyAccessFirst(matches, sortMatches(matches, request)),
+    moveEarlyAccessFirst(matches, sortMatches(listedMatches, request)),
     cursor,
   );
   return {
@@ -73,8 +98,6 @@ export async function listOffers(
     items: page.items.map(offerIndex =>
       createOfferSummary(matches, offerIndex, {bounds, origin}),
     ),
-    markers: bounds
-      ? createMarkers(matches.table, matches.offerIndexes, bounds)
-      : undefined,
+    ...(markers && {markers}),
   };
 }

@@ -19,9 +19,14 @@ export function useMapMarkers(
   filters: OfferFilters,
 ): MarkerSearch {
   const {apiClient} = useServices();
-  const request = {...filters, bounds, cityId: usePreference('cityId')};
+  const request = {
+    ...filters,
+    bounds,
+    cityId: usePreference('cityId'),
+    itemScope: 'pins' as const,
+  };
   const queryKey = buildQueryKey('listOffers', request, useSession().userId);
-  // The first page has every marker. It is cached as a paged list, so that its offers open from it.
+  // The first page has every marker. It is cached as a paged list, so that a pin's offer opens from it.
   const {data, isFetching, isError, refetch} = useInfiniteQuery({
     queryKey,
     queryFn: () => apiClient.call('listOffers', request),
