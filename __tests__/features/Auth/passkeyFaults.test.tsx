@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import type {EmulatorAccount} from '../../../dev/emulators/emulatorClient';
 import {createAuthenticator} from '../../backend/passkeys/softwareAuthenticator';
 import {createAccount} from '../../support/emulatorBackend';
@@ -63,6 +64,11 @@ async function waitForFailureMessage(app: RunningApp): Promise<void> {
 }
 
 describe('adding a passkey', () => {
+  beforeAll(() => {
+    // An Android phone reports its model, which names the passkey. Jest's preset does not.
+    Object.assign(Platform.constants, {Model: 'Pixel 8'});
+  });
+
   it.each(['no-network', 'timeout', 'server-error'] as const)(
     'lists one passkey on a retry after the fault %s',
     async fault => {
