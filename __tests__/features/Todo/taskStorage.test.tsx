@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
+import type {Persistor} from 'redux-persist';
 import {selectTasks} from '@/features/Todo/reducers/tasksSlice';
 import {endSession} from '@/shared/session/sessionSlice';
 import {clearLocalData} from '@/shared/storage/clearLocalData';
@@ -43,8 +44,11 @@ function restoreStorage(): void {
   jest.mocked(AsyncStorage.setItem).mockImplementation(writeText);
 }
 
+let activePersistor: Persistor | undefined;
+
 async function loadStore() {
   const {store, persistor} = createAppStore();
+  activePersistor = persistor;
   await new Promise<void>(resolve =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
   );
@@ -52,9 +56,11 @@ async function loadStore() {
   return store;
 }
 
-afterEach(() => {
+afterEach(async () => {
   jest.useRealTimers();
   restoreStorage();
+  // redux-persist writes on a timer, which would otherwise overwrite the next test's tasks.
+  await activePersistor?.flush();
 });
 
 describe('stored tasks', () => {
