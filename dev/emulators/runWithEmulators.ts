@@ -1,6 +1,7 @@
 // Usage: runWithEmulators.ts [--phone] [--entry <backend entry>] <environment name> <shell command>
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {parseArgs} from 'node:util';
 import {context as createBuildContext} from 'esbuild';
@@ -28,7 +29,7 @@ async function runWithEmulators(): Promise<void> {
     allowPositionals: true,
     options: {
       phone: {type: 'boolean', default: false},
-      entry: {type: 'string'},
+      entry: {type: 'string', default: path.join(__dirname, 'backendEntry.ts')},
     },
   });
   const environmentName = parseEnvironmentName(positionals[0]);
