@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {QueryState} from '../api/queryState';
 import {DetailSkeleton} from './DetailSkeleton';
-import {QueryStateView} from './QueryStateView';
+import {LoadFailure} from './LoadFailure';
 import {Screen} from './Screen';
 
 interface DetailStateViewProps<Data> {
@@ -12,16 +12,18 @@ interface DetailStateViewProps<Data> {
 
 /** Gives a detail screen a back button while it has no data to show. */
 export function DetailStateView<Data>({
-  query,
+  query: {data, errorReason, refetch},
   children,
 }: DetailStateViewProps<Data>): ReactNode {
-  if (query.data === undefined && query.errorReason === null) {
+  if (data !== undefined) {
+    return children(data);
+  }
+  if (errorReason === null) {
     return <DetailSkeleton />;
   }
-  const content = (
-    <QueryStateView query={query} skeletonCards={[]}>
-      {children}
-    </QueryStateView>
+  return (
+    <Screen>
+      <LoadFailure errorReason={errorReason} onRetry={refetch} />
+    </Screen>
   );
-  return query.data === undefined ? <Screen>{content}</Screen> : content;
 }
