@@ -16,6 +16,7 @@ import {
 import {LIMITS} from './limits';
 
 export const REDRAW_REASONS = ['ineligible', 'no_reply'] as const;
+export const MAX_ENTRANT_PAGE_SIZE = 500;
 export const MAX_EXCLUSION_BATCH_SIZE = 200;
 
 /** An entry as editors see it. The contact fields come from the Auth user and are not stored. */
@@ -60,7 +61,10 @@ const contestRequestSchema = object({contestId: idField.required()});
 export const drawCallables = {
   listEntrants: {
     access: 'editor',
-    schema: pageRequestSchema.shape({contestId: idField.required()}),
+    schema: pageRequestSchema.shape({
+      contestId: idField.required(),
+      pageSize: integerField.min(1).max(MAX_ENTRANT_PAGE_SIZE),
+    }),
   },
   setEntriesExcluded: {
     access: 'editor',

@@ -1,3 +1,4 @@
+import {MAX_ENTRANT_PAGE_SIZE} from '@zuckerl/contracts';
 import {buildRefusal} from '../../support/testBackend';
 import {createDrawFixture} from './drawFixture';
 
@@ -18,6 +19,56 @@ describe('listEntrants', () => {
       totalCount: 2,
       excludedCount: 0,
     });
+  });
+
+  it('continues after a page of pageSize entries', async () => {
+    const {backend, contestId, editor} = await createDrawFixture({
+      entrantCount: 3,
+    });
+    const request = {contestId, pageSize: 2};
+
+    const firstPage = await backend.call('listEntrants', request, editor);
+    const secondPage = await backend.call(
+      'listEntrants',
+      {...request, cursor: firstPage.nextCursor ?? undefined},
+      editor,
+    );
+
+    expect(firstPage.items).toHaveLength(2);
+    expect(secondPage.items).toHaveLength(1);
+    expect(secondPage.nextCursor).toBeNull();
+  });
+
+  it('shows every address of a page with more than 100 entries', async () => {
+    const {backend, contestId, editor, entrants} = await createDrawFixture({
+      entrantCount: 101,
+    });
+
+    const {items} = await backend.call(
+      'listEntrants',
+      {contestId, pageSize: MAX_ENTRANT_PAGE_SIZE},
+      editor,
+    );
+
+    expect(items.map(item => item.email).sort()).toEqual(
+      entrants.map(entrant => entrant.email).sort(),
+    );
+  });
+
+  it('rejects a pageSize above the limit with invalid-request', async () => {
+    const {backend, contestId, editor} = await createDrawFixture({
+      entrantCount: 1,
+    });
+
+    await expect(
+      backend.call(
+        'listEntrants',
+        {contestId, pageSize: MAX_ENTRANT_PAGE_SIZE + 1},
+        editor,
+      ),
+    ).rejects.toMatchObject(
+      buildRefusal('invalid-request', {field: 'pageSize'}),
+    );
   });
 
   it("leaves out another contest's entries", async () => {

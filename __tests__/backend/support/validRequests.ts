@@ -119,7 +119,7 @@ export function buildValidRequests(targets: RequestTargets): RequestTable {
     ],
     listContestEntries: [{cursor}],
     listContests: [{cityId, cursor}],
-    listEntrants: [{contestId: 'drawn', cursor}],
+    listEntrants: [{contestId: 'drawn', cursor, pageSize: 2}],
     listJobs: [
       {cursor},
       {type: 'holiday'},

@@ -49,6 +49,20 @@ test('excludes every answer but the right one, across pages', async ({
   await expect(getWinnerSection(page)).toContainText('from one entry');
 });
 
+test('groups the answers of several responses', async ({page}) => {
+  const contest = await createContest();
+  await createEntrant(contest, 'Wien');
+  await createEntrant(contest, 'Wien');
+  await page.route('**/listEntrants', route => {
+    const {data} = route.request().postDataJSON() as {data: object};
+    return route.continue({postData: {data: {...data, pageSize: 1}}});
+  });
+
+  await openClosedContest(page, contest);
+
+  await expect(page.getByRole('checkbox', {name: 'Wien 2'})).toBeVisible();
+});
+
 test('shows the winner when the response of the draw is lost', async ({
   page,
 }) => {

@@ -28,6 +28,8 @@ interface ListSection<Document> extends SortOrder<Document> {
 
 interface PageOptions<Document> extends SortOrder<Document> {
   cursor: string | undefined;
+  /** Defaults to `PAGE_SIZE`. */
+  pageSize?: number;
 }
 
 function createCursorRefusal(): HttpsError {
@@ -67,10 +69,11 @@ async function readSectionRows<Document>(
   section: ListSection<Document>,
   sectionIndex: number,
   position: string[] | undefined,
+  maxRowCount: number,
 ): Promise<{item: Document; cursor: string}[]> {
   const query = sortQuery(section.query, section)
     .orderBy(FieldPath.documentId(), section.direction)
-    .limit(PAGE_SIZE + 1);
+    .limit(maxRowCount);
   const {docs} = await (position ? query.startAfter(...position) : query).get();
   return docs.map(document => ({
     item: document.data(),
@@ -82,10 +85,11 @@ async function readSectionRows<Document>(
   }));
 }
 
-/** Reads one page of the concatenated `sections`, with at most `PAGE_SIZE + 1` reads for each. */
+/** Reads one page of the concatenated `sections`, with at most `pageSize + 1` reads for each. */
 export async function readSectionedPage<Document>(
   sections: ListSection<Document>[],
   cursor: string | undefined,
+  pageSize: number = PAGE_SIZE,
 ): Promise<Page<Document>> {
   const start = cursor ? parseQueryCursor(cursor, sections) : undefined;
   const startIndex = start?.sectionIndex ?? 0;
@@ -97,22 +101,23 @@ export async function readSectionedPage<Document>(
           section,
           startIndex + offset,
           offset === 0 ? start?.position : undefined,
+          pageSize + 1,
         ),
       ),
   );
   const rows = rowsBySection.flat();
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(row => row.item),
+    items: rows.slice(0, pageSize).map(row => row.item),
     nextCursor: lastRow?.cursor ?? null,
   };
 }
 
 export function readPage<Document>(
   query: Query<Document>,
-  {cursor, ...sortOrder}: PageOptions<Document>,
+  {cursor, pageSize, ...sortOrder}: PageOptions<Document>,
 ): Promise<Page<Document>> {
-  return readSectionedPage([{query, ...sortOrder}], cursor);
+  return readSectionedPage([{query, ...sortOrder}], cursor, pageSize);
 }
 
 /** Firestore bills one read for each 1,000 index entries that it scans. */

@@ -1,8 +1,11 @@
 import type {Entrant} from '@zuckerl/contracts';
-import type {Auth, UserRecord} from 'firebase-admin/auth';
+import type {Auth, GetUsersResult, UserRecord} from 'firebase-admin/auth';
 import type {Firestore, Query} from 'firebase-admin/firestore';
 import {getEntryCollection, type StoredEntry} from '../contests/entryStore';
 import type {ServerContext} from '../core/serverContext';
+
+/** The most identifiers that `Auth.getUsers` accepts. */
+const USER_BATCH_SIZE = 100;
 
 export function queryEntries(
   firestore: Firestore,
@@ -11,14 +14,18 @@ export function queryEntries(
   return getEntryCollection(firestore).where('contestId', '==', contestId);
 }
 
-/** Auth looks up at most 100 users in one call, which is `LIMITS.winnerCount`. */
 export async function readUsersById(
   auth: Auth,
   userIds: string[],
 ): Promise<Map<string, UserRecord>> {
-  const {users} = await auth.getUsers(
-    [...new Set(userIds)].map(uid => ({uid})),
-  );
+  const identifiers = [...new Set(userIds)].map(uid => ({uid}));
+  const lookups: Promise<GetUsersResult>[] = [];
+  for (let index = 0; index < identifiers.length; index += USER_BATCH_SIZE) {
+    lookups.push(
+      auth.getUsers(identifiers.slice(index, index + USER_BATCH_SIZE)),
+    );
+  }
+  const users = (await Promise.all(lookups)).flatMap(result => result.users);
   return new Map(users.map(user => [user.uid, user]));
 }
 

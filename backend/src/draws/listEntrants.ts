@@ -5,7 +5,7 @@ import {attachContactDetails, queryEntries} from './entrants';
 
 export async function listEntrants(
   {firestore, auth}: ServerContext,
-  {contestId, cursor}: CallableInput<'listEntrants'>,
+  {contestId, cursor, pageSize}: CallableInput<'listEntrants'>,
 ): Promise<CallableResponse<'listEntrants'>> {
   const entries = queryEntries(firestore, contestId);
   const [page, excludedCount] = await Promise.all([
@@ -13,6 +13,7 @@ export async function listEntrants(
       sortFields: ['createdAt'],
       direction: 'asc',
       cursor,
+      pageSize,
     }),
     countDocuments(entries.where('isExcluded', '==', true)),
   ]);

@@ -7,7 +7,9 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import {
+  MAX_ENTRANT_PAGE_SIZE,
   MAX_EXCLUSION_BATCH_SIZE,
+  PAGE_SIZE,
   type CallableResponse,
 } from '@zuckerl/contracts';
 import {useEffect} from 'react';
@@ -27,9 +29,11 @@ export function useEntrants(
   minEntryCount: number,
 ): UseInfiniteQueryResult<EntrantPage> {
   const api = useApi();
+  const pageSize =
+    minEntryCount === Infinity ? MAX_ENTRANT_PAGE_SIZE : PAGE_SIZE;
   const query = usePagedQuery({
     queryKey: getEntrantsQueryKey(contestId),
-    loadPage: cursor => api.call('listEntrants', {contestId, cursor}),
+    loadPage: cursor => api.call('listEntrants', {contestId, cursor, pageSize}),
     refetchOnWindowFocus: false,
   });
   const {data, hasNextPage, isFetching, isError, fetchNextPage} = query;
