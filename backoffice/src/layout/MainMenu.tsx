@@ -55,7 +55,8 @@ function MenuLink({
         display: 'flex',
         justifyContent: 'flex-start',
         gap: 1.5,
-        minHeight: {xs: 44, md: 38},
+        // On a laptop the links shrink with the window, so that all of them fit 720 pixels.
+        minHeight: {xs: 44, md: 'clamp(30px, 4.4dvh, 38px)'},
         px: 1.5,
         borderRadius: '12px',
         typography: 'subtitle2',

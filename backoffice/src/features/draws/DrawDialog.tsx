@@ -8,6 +8,7 @@ import {ConfirmDialog} from '../../shared/components/ConfirmDialog';
 import {ErrorAlert} from '../../shared/components/ErrorAlert';
 import {FormTextField} from '../../shared/forms/FormTextField';
 import {useSchemaResolver} from '../../shared/forms/useSchemaResolver';
+import {useFormatters} from '../../shared/i18n/formatters';
 import {useMessages} from '../../shared/i18n/useMessages';
 import {useDrawReload} from './useEntrants';
 
@@ -23,6 +24,7 @@ export function DrawDialog({
   onClose,
 }: DrawDialogProps): ReactElement {
   const translate = useMessages();
+  const {formatNumber} = useFormatters();
   const schema = object({
     winnerCount: integerField
       .min(1)
@@ -45,6 +47,7 @@ export function DrawDialog({
         title={translate('draws.draw.confirmTitle')}
         description={translate('draws.draw.confirmDescription', {
           smart_count: eligibleCount,
+          count: formatNumber(eligibleCount),
         })}
         confirmLabel={translate('draws.draw.confirm')}
         isPending={isPending}

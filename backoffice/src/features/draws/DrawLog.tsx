@@ -6,7 +6,7 @@ import {useMessages} from '../../shared/i18n/useMessages';
 
 export function DrawLog({draw}: {draw: Draw}): ReactElement {
   const translate = useMessages();
-  const {formatDateTime} = useFormatters();
+  const {formatDateTime, formatNumber} = useFormatters();
   const events = [
     {...draw, label: translate('draws.log.draw')},
     ...draw.redraws.map(redraw => ({
@@ -45,6 +45,7 @@ export function DrawLog({draw}: {draw: Draw}): ReactElement {
           {translate('draws.log.details', {
             time: formatDateTime(drawnAt),
             smart_count: entryCount,
+            count: formatNumber(entryCount),
             editor: drawnBy ?? translate('draws.deletedAccount'),
           })}
         </Typography>

@@ -36,7 +36,10 @@ export function SelectionBar({
               isExcluded
                 ? 'draws.selection.excluded'
                 : 'draws.selection.included',
-              {smart_count: userIds.length},
+              {
+                smart_count: userIds.length,
+                count: formatNumber(userIds.length),
+              },
             ),
           );
           clearSelection();

@@ -35,9 +35,9 @@ export const drawMessages = defineMessages({
         exclude: 'Ausschließen',
         include: 'Wieder zulassen',
         excluded:
-          'Eine Teilnahme ausgeschlossen. |||| %{smart_count} Teilnahmen ausgeschlossen.',
+          'Eine Teilnahme ausgeschlossen. |||| %{count} Teilnahmen ausgeschlossen.',
         included:
-          'Eine Teilnahme wieder zugelassen. |||| %{smart_count} Teilnahmen wieder zugelassen.',
+          'Eine Teilnahme wieder zugelassen. |||| %{count} Teilnahmen wieder zugelassen.',
       },
       draw: {
         readyTitle: 'Bereit für die Ziehung',
@@ -49,7 +49,7 @@ export const drawMessages = defineMessages({
         start: 'Gewinner:innen ziehen',
         confirmTitle: 'Jetzt ziehen?',
         confirmDescription:
-          'Eine Teilnahme ist im Lostopf. |||| %{smart_count} Teilnahmen sind im Lostopf.',
+          'Eine Teilnahme ist im Lostopf. |||| %{count} Teilnahmen sind im Lostopf.',
         warning:
           'Wer gewinnt, bekommt sofort eine E-Mail. Die Ziehung lässt sich nicht rückgängig machen.',
         winnerCount: 'Anzahl der Gewinner:innen',
@@ -84,7 +84,7 @@ export const drawMessages = defineMessages({
         draw: 'Ziehung',
         redraw: 'Nachziehung: %{reason}',
         details:
-          '%{time} · aus einer Teilnahme · %{editor} |||| %{time} · aus %{smart_count} Teilnahmen · %{editor}',
+          '%{time} · aus einer Teilnahme · %{editor} |||| %{time} · aus %{count} Teilnahmen · %{editor}',
       },
     },
   },
@@ -121,9 +121,8 @@ export const drawMessages = defineMessages({
         invert: 'Invert selection',
         exclude: 'Exclude',
         include: 'Readmit',
-        excluded: 'One entry excluded. |||| %{smart_count} entries excluded.',
-        included:
-          'One entry readmitted. |||| %{smart_count} entries readmitted.',
+        excluded: 'One entry excluded. |||| %{count} entries excluded.',
+        included: 'One entry readmitted. |||| %{count} entries readmitted.',
       },
       draw: {
         readyTitle: 'Ready for the draw',
@@ -135,7 +134,7 @@ export const drawMessages = defineMessages({
         start: 'Draw winners',
         confirmTitle: 'Draw now?',
         confirmDescription:
-          'One entry is eligible. |||| %{smart_count} entries are eligible.',
+          'One entry is eligible. |||| %{count} entries are eligible.',
         warning: 'Winners get an email right away. The draw cannot be undone.',
         winnerCount: 'Number of winners',
         confirm: 'Draw now',
@@ -166,7 +165,7 @@ export const drawMessages = defineMessages({
         draw: 'Draw',
         redraw: 'Redraw: %{reason}',
         details:
-          '%{time} · from one entry · %{editor} |||| %{time} · from %{smart_count} entries · %{editor}',
+          '%{time} · from one entry · %{editor} |||| %{time} · from %{count} entries · %{editor}',
       },
     },
   },
