@@ -1,4 +1,8 @@
-import {buildCareerTip, createUniqueText} from '../../support/builders';
+import {
+  buildCareerTip,
+  buildPartner,
+  createUniqueText,
+} from '../../support/builders';
 import {
   createOffer,
   getEditor,
@@ -117,4 +121,29 @@ test('loads the list on retry after a network failure', async ({page}) => {
   await clickButton(page, 'Try again');
 
   await expect(page.getByRole('link', {name: offer.title})).toBeVisible();
+});
+
+test('lists partners by name', async ({page}) => {
+  const prefix = createUniqueText('Partner');
+  for (const suffix of ['B', 'C', 'A']) {
+    await saveContent('partners', buildPartner({name: `${prefix} ${suffix}`}));
+  }
+  await openAsEditor(page, '/partners');
+
+  await getField(page, 'Search').fill(prefix);
+
+  await expect(page.getByRole('table').getByRole('link')).toHaveText([
+    `${prefix} A`,
+    `${prefix} B`,
+    `${prefix} C`,
+  ]);
+});
+
+test('leads from an unknown record back to its list', async ({page}) => {
+  await openAsEditor(page, '/offers/unknown');
+  await waitForText(page, 'This record does not exist.');
+
+  await page.getByRole('link', {name: 'Back', exact: true}).click();
+
+  await expect(page.getByRole('link', {name: 'New offer'})).toBeVisible();
 });

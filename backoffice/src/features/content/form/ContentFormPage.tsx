@@ -4,7 +4,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useDataProvider} from 'react-admin';
 import {useParams, useSearchParams} from 'react-router-dom';
 import {ListSkeleton} from '../../../shared/components/ListSkeleton';
+import {PageHeader} from '../../../shared/components/PageHeader';
 import {QueryStateView} from '../../../shared/components/QueryStateView';
+import {useMessages} from '../../../shared/i18n/useMessages';
 import {ContentForm} from './ContentForm';
 
 interface ContentFormPageProps {
@@ -22,6 +24,7 @@ function RecordLoader({
   id,
   children,
 }: RecordLoaderProps): ReactElement {
+  const translate = useMessages();
   const dataProvider = useDataProvider();
   const query = useQuery({
     queryKey: ['formRecord', collectionName, id],
@@ -31,11 +34,19 @@ function RecordLoader({
   });
 
   return (
-    <QueryStateView
-      query={query}
-      skeleton={<ListSkeleton rowCount={3} rowHeight={220} />}>
-      {({data}) => children(data)}
-    </QueryStateView>
+    <>
+      {!query.data && (
+        <PageHeader
+          title={translate(`pages.${collectionName}`)}
+          backPath={`/${collectionName}`}
+        />
+      )}
+      <QueryStateView
+        query={query}
+        skeleton={<ListSkeleton rowCount={3} rowHeight={220} />}>
+        {({data}) => children(data)}
+      </QueryStateView>
+    </>
   );
 }
 

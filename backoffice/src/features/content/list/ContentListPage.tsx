@@ -7,7 +7,7 @@ import {
   type ContentCollectionName,
 } from '@zuckerl/contracts';
 import type {ReactElement} from 'react';
-import {ListBase} from 'react-admin';
+import {ListBase, type SortPayload} from 'react-admin';
 import {Link} from 'react-router-dom';
 import {PageHeader} from '../../../shared/components/PageHeader';
 import {useMessages} from '../../../shared/i18n/useMessages';
@@ -17,6 +17,10 @@ import {ListResults} from './ListResults';
 /** ListResults shows a failure in place, instead of react-admin's notification. */
 const QUERY_OPTIONS = {onError: () => undefined};
 const NAME_ORDER = {field: 'name', order: 'ASC'} as const;
+const DEFAULT_SORTS: Partial<Record<ContentCollectionName, SortPayload>> = {
+  cities: NAME_ORDER,
+  partners: NAME_ORDER,
+};
 
 export default function ContentListPage({
   collectionName,
@@ -27,7 +31,7 @@ export default function ContentListPage({
 
   return (
     <ListBase
-      sort={collectionName === 'cities' ? NAME_ORDER : undefined}
+      sort={DEFAULT_SORTS[collectionName]}
       perPage={PAGE_SIZE}
       queryOptions={QUERY_OPTIONS}>
       <PageHeader
