@@ -1,5 +1,6 @@
 import type {Entrant} from '@zuckerl/contracts';
-import type {Auth, GetUsersResult, UserRecord} from 'firebase-admin/auth';
+import {chunk} from 'es-toolkit';
+import type {Auth, UserRecord} from 'firebase-admin/auth';
 import type {Firestore, Query} from 'firebase-admin/firestore';
 import {getEntryCollection, type StoredEntry} from '../contests/entryStore';
 import type {ServerContext} from '../core/serverContext';
@@ -19,13 +20,10 @@ export async function readUsersById(
   userIds: string[],
 ): Promise<Map<string, UserRecord>> {
   const identifiers = [...new Set(userIds)].map(uid => ({uid}));
-  const lookups: Promise<GetUsersResult>[] = [];
-  for (let index = 0; index < identifiers.length; index += USER_BATCH_SIZE) {
-    lookups.push(
-      auth.getUsers(identifiers.slice(index, index + USER_BATCH_SIZE)),
-    );
-  }
-  const users = (await Promise.all(lookups)).flatMap(result => result.users);
+  const results = await Promise.all(
+    chunk(identifiers, USER_BATCH_SIZE).map(batch => auth.getUsers(batch)),
+  );
+  const users = results.flatMap(result => result.users);
   return new Map(users.map(user => [user.uid, user]));
 }
 

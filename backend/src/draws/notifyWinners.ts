@@ -1,4 +1,5 @@
 import type {CallableInput, Contest, Draw, Entrant} from '@zuckerl/contracts';
+import {chunk} from 'es-toolkit';
 import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
 import {readContent} from '../content/contentStore';
 import {createNotFoundRefusal} from '../content/visibility';
@@ -70,10 +71,10 @@ export async function mailWinners(
 ): Promise<void> {
   const winners = await readWinners(context, contest.id);
   const results: PromiseSettledResult<void>[] = [];
-  for (let index = 0; index < winners.length; index += PARALLEL_MAIL_COUNT) {
-    const deliveries = winners
-      .slice(index, index + PARALLEL_MAIL_COUNT)
-      .map(winner => mailWinner(context, contest, winner));
+  for (const batch of chunk(winners, PARALLEL_MAIL_COUNT)) {
+    const deliveries = batch.map(winner =>
+      mailWinner(context, contest, winner),
+    );
     results.push(...(await Promise.allSettled(deliveries)));
   }
   const failure = results.find(result => result.status === 'rejected');

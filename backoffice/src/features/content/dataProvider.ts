@@ -8,6 +8,7 @@ import {
   type ContentRecord,
   type ContentState,
 } from '@zuckerl/contracts';
+import {chunk} from 'es-toolkit';
 import type {DataProvider, GetListParams, Identifier} from 'react-admin';
 
 /** react-admin's default sort. It stands for the server's order: relevance, else the latest change. */
@@ -74,8 +75,7 @@ export function createDataProvider(api: ApiClient): DataProvider {
       {ids}: {ids: Identifier[]},
     ) {
       const data: ContentListItem[] = [];
-      for (let index = 0; index < ids.length; index += PAGE_SIZE) {
-        const recordIds = ids.slice(index, index + PAGE_SIZE).map(String);
+      for (const recordIds of chunk(ids.map(String), PAGE_SIZE)) {
         const {items} = await api.call('listContentRecords', {
           collectionName,
           recordIds,

@@ -12,6 +12,7 @@ import {
   PAGE_SIZE,
   type CallableResponse,
 } from '@zuckerl/contracts';
+import {chunk} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useApi} from '../../shared/api/servicesContext';
 import {usePagedQuery} from '../../shared/api/usePagedQuery';
@@ -65,15 +66,8 @@ export function useExclusion(
 
   return useMutation({
     async mutationFn({userIds, isExcluded}) {
-      for (
-        let index = 0;
-        index < userIds.length;
-        index += MAX_EXCLUSION_BATCH_SIZE
-      ) {
-        const batch = {
-          userIds: userIds.slice(index, index + MAX_EXCLUSION_BATCH_SIZE),
-          isExcluded,
-        };
+      for (const batchIds of chunk(userIds, MAX_EXCLUSION_BATCH_SIZE)) {
+        const batch = {userIds: batchIds, isExcluded};
         await api.call('setEntriesExcluded', {contestId, ...batch});
         // A page request in flight would restore the pages that it started from.
         await queryClient.cancelQueries({queryKey});
