@@ -1,5 +1,9 @@
 import {Card, Stack} from '@mui/material';
-import {PAGE_SIZE, type Contest} from '@zuckerl/contracts';
+import {
+  MAX_ENTRANT_PAGE_SIZE,
+  PAGE_SIZE,
+  type Contest,
+} from '@zuckerl/contracts';
 import {useState, type ReactElement} from 'react';
 import {useCallableQuery} from '../../shared/api/useCallable';
 import {ErrorAlert} from '../../shared/components/ErrorAlert';
@@ -31,7 +35,9 @@ export function ContestEntries({contest}: {contest: Contest}): ReactElement {
   // Grouping by answer needs every entry.
   const entrantsQuery = useEntrants(
     contest.id,
-    contest.question ? Infinity : (pageIndex + 1) * PAGE_SIZE,
+    contest.question
+      ? {minEntryCount: Infinity, pageSize: MAX_ENTRANT_PAGE_SIZE}
+      : {minEntryCount: (pageIndex + 1) * PAGE_SIZE, pageSize: PAGE_SIZE},
   );
   const selection = useEntrySelection(entrantsQuery.data?.items ?? []);
 

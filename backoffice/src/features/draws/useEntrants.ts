@@ -7,9 +7,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import {
-  MAX_ENTRANT_PAGE_SIZE,
   MAX_EXCLUSION_BATCH_SIZE,
-  PAGE_SIZE,
   type CallableResponse,
 } from '@zuckerl/contracts';
 import {chunk} from 'es-toolkit';
@@ -27,11 +25,9 @@ function getEntrantsQueryKey(contestId: string): QueryKey {
 /** Loads pages until `minEntryCount` entries or all of them are present. */
 export function useEntrants(
   contestId: string,
-  minEntryCount: number,
+  {minEntryCount, pageSize}: {minEntryCount: number; pageSize: number},
 ): UseInfiniteQueryResult<EntrantPage> {
   const api = useApi();
-  const pageSize =
-    minEntryCount === Infinity ? MAX_ENTRANT_PAGE_SIZE : PAGE_SIZE;
   const query = usePagedQuery({
     queryKey: getEntrantsQueryKey(contestId),
     loadPage: cursor => api.call('listEntrants', {contestId, cursor, pageSize}),
